@@ -1,0 +1,4 @@
+export * from './bounds';
+export * from './distance';
+export * from './pace';
+export type {LatLon} from './latLon';

@@ -1,0 +1,4 @@
+export interface LatLon {
+  readonly lat: number;
+  readonly lon: number;
+}
