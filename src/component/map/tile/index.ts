@@ -1,0 +1,1 @@
+export {MapTile} from './MapTile';
