@@ -1,0 +1,3 @@
+const {ensurePacks} = require('./ensurePacks');
+
+module.exports = ensurePacks;
