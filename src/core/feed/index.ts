@@ -1,0 +1,10 @@
+export {decodeSnapshot, encodeSnapshot} from './cacheFormat';
+export type {Reply} from './counts';
+export {failureOf, FeedError, type FeedFailure} from './FeedError';
+export {MAX_FILE_SIZE} from './limits';
+export {pollFeed} from './pollFeed';
+export {readStations} from './readStations';
+export {readStatuses} from './readStatuses';
+export {readVehicleTypes} from './readVehicleTypes';
+export {isStale, nextPollDelayMs, STALE_AFTER_MS} from './schedule';
+export type {FeedSnapshot} from './snapshot';

@@ -1,0 +1,1 @@
+export {searchStations} from './searchStations';
