@@ -33,10 +33,7 @@ export interface Route {
 }
 
 export type RouteFailure =
-  | 'startOffMap'
-  | 'endOffMap'
-  | 'unreachable'
-  | 'connection';
+  'startOffMap' | 'endOffMap' | 'unreachable' | 'connection';
 
 export class RouteError extends Error {
   readonly reason: RouteFailure;

@@ -1,0 +1,48 @@
+import type {LatLon} from '../geo';
+import {edgeKind, edgeLine, partOf, type Point} from './graph';
+import {encodeLine} from './line';
+import {toRoute} from './route';
+import {RouteError, type Route} from './router';
+import {Search, type Pace, type Passage} from './search';
+import {toSteps, type Stretch} from './steps';
+import type {StreetMap} from './streetMap';
+
+export async function directions(
+  map: StreetMap,
+  from: LatLon,
+  to: LatLon,
+  pace: Pace,
+): Promise<Route> {
+  const {graph, plane, mode} = map;
+  const [start, goal] = await Promise.all([map.snap(from), map.snap(to)]);
+  if (!start || !goal) {
+    throw new RouteError(start ? 'endOffMap' : 'startOffMap');
+  }
+  const search = new Search(graph, start, pace);
+  const cost = await search.costTo(goal);
+  if (cost === Infinity) {
+    throw new RouteError('unreachable');
+  }
+  const stretches = [
+    gap(plane.toPoint(from), start.point),
+    ...search.trace(goal, cost).map(toStretch),
+    gap(goal.point, plane.toPoint(to)),
+  ];
+  const onward = stretches.flatMap(({line}) => line.slice(1));
+  const line = [from, ...onward.map(point => plane.toLatLon(point))];
+  return toRoute(mode, encodeLine(line), toSteps(stretches));
+}
+
+function gap(from: Point, to: Point): Stretch {
+  return {street: null, way: 'crossing', line: [from, to]};
+}
+
+function toStretch({piece, edge, fromM, toM}: Passage): Stretch {
+  const {street, way} = edgeKind(piece, edge);
+  const whole = edgeLine(piece, edge);
+  const line =
+    fromM <= toM
+      ? partOf(whole, fromM, toM)
+      : partOf(whole, toM, fromM).reverse();
+  return {street, way, line};
+}

@@ -1,0 +1,55 @@
+import type {Bounds} from '../../geo';
+import type {RouteStep, TravelMode} from '../router';
+
+/** Raise it whenever the builder's output changes, so that packs rebuild. */
+export const STREET_FORMAT_VERSION = 1;
+
+/** The side of a piece. Rides go farther, over a fifth as many edges. */
+export const PIECE_M: Record<TravelMode, number> = {walk: 1000, ride: 2000};
+
+/** A node is known across pieces as `cell << NODE_BITS | node`. */
+export const NODE_BITS = 16;
+export const NODE_MASK = (1 << NODE_BITS) - 1;
+
+export interface StreetIndex {
+  bounds: Bounds;
+  /** For each grid cell, the networks in its piece. Empty if it has none. */
+  networks: Record<TravelMode, number[][]>;
+}
+
+/** What many edges of a piece have in common. */
+export interface EdgeKind {
+  street: string | null;
+  way: RouteStep['way'] | 'crossing';
+  /** On a bridge or in a tunnel. */
+  offGround: boolean;
+  /** Cost as a percentage of length: 100 or more, or 0 for no passage. */
+  forward: number;
+  backward: number;
+  /** Two edges have a route between them just when they share a network. */
+  network: number;
+}
+
+/** The streets within one grid cell. Each string is a packed list of integers. */
+export interface PieceFile {
+  /** For each node, metres east and north of the node before. */
+  x: string;
+  y: string;
+  /** Triples: a node on the border, and its cell and number in the next piece. */
+  twins: string;
+  /** For each edge, its first node less that of the edge before. */
+  tails: string;
+  /** For each edge, its last node less its first. */
+  heads: string;
+  /** For each edge, its place in `kinds`. */
+  kindOf: string;
+  bendCounts: string;
+  /** For each bend, metres east and north of the point before it on its edge. */
+  bendX: string;
+  bendY: string;
+  kinds: EdgeKind[];
+}
+
+export function pieceName(mode: TravelMode, cell: number): string {
+  return `${mode}-${cell}`;
+}

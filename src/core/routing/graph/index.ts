@@ -1,0 +1,6 @@
+export * from './format';
+export {Graph} from './graph';
+export {Grid} from './grid';
+export {packIntegers} from './integers';
+export * from './piece';
+export * from './plane';

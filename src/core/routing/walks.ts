@@ -1,0 +1,30 @@
+import type {LatLon} from '../geo';
+import type {StreetMap} from './streetMap';
+import {COST_PER_M} from './graph';
+import {networkOf, Search, type Anchor, type Pace} from './search';
+
+/** The shortest walk to a place in metres; Infinity if none is within `limitM`. */
+export type WalkTo = (place: LatLon, limitM?: number) => Promise<number>;
+
+/** Measures walks from one start, sharing the work between them. */
+export function walksFrom(map: StreetMap, start: Anchor, pace: Pace): WalkTo {
+  const search = new Search(map.graph, start, pace);
+  const anchors = new Map<LatLon, Anchor | null>();
+
+  return async (place, limitM = Infinity) => {
+    if (!map.mayBeOn(networkOf(start), place)) {
+      return Infinity;
+    }
+    await pace();
+    if (!anchors.has(place)) {
+      anchors.set(place, await map.snap(place));
+    }
+    const goal = anchors.get(place);
+    if (!goal) {
+      return Infinity;
+    }
+    const gapsM = start.gapM + goal.gapM;
+    const cost = await search.costTo(goal, (limitM - gapsM) * COST_PER_M);
+    return gapsM + cost / COST_PER_M;
+  };
+}

@@ -1,0 +1,3 @@
+export {buildStreets} from './buildStreets';
+export {readOsmStreets} from './osm/readOsmStreets';
+export type {StreetWay} from './streetWay';

@@ -1,0 +1,54 @@
+import type {Edge} from '../edge';
+import {isRoad, isSet, oneOf, type Tags} from './tags';
+
+/** From the middle of a wide avenue to its sidewalk. */
+const SIDEWALK_WITHIN_M = 35;
+/** Any other path must hug a street to count as its sidewalk or bike lane. */
+const PATH_WITHIN_M = 20;
+
+const isCrossing = oneOf('crossing', 'traffic_island');
+const isDeck = oneOf('pier', 'boardwalk');
+
+type Description = Pick<
+  Edge,
+  'street' | 'way' | 'offGround' | 'borrowsWithinM'
+>;
+
+/** What directions say of a way. */
+export function describeWay(tags: Tags): Description {
+  const isBridge = isSet(tags.bridge) && !isDeck(tags.bridge);
+  const isTunnel = isSet(tags.tunnel) && tags.tunnel !== 'building_passage';
+  const offGround = isBridge || isTunnel;
+  const way = wayOf(tags, isBridge);
+  if (way === 'crossing') {
+    return {street: null, way, offGround, borrowsWithinM: 0};
+  }
+  const street = (tags.name ?? tags['bridge:name'])?.trim() || null;
+  const withinM =
+    tags.footway === 'sidewalk' ? SIDEWALK_WITHIN_M : PATH_WITHIN_M;
+  const borrowsWithinM = street || way === 'stairs' ? 0 : withinM;
+  return {street, way, offGround, borrowsWithinM};
+}
+
+/** Whether the paths beside a way go by its name. */
+export function lendsName({highway}: Tags): boolean {
+  return isRoad(highway) || highway === 'pedestrian';
+}
+
+function wayOf(tags: Tags, isBridge: boolean): Edge['way'] {
+  const {highway} = tags;
+  if (highway === 'steps') {
+    return 'stairs';
+  }
+  // As in footway=crossing and cycleway=crossing.
+  if (isCrossing(tags[highway])) {
+    return 'crossing';
+  }
+  if (isBridge) {
+    return 'bridge';
+  }
+  if (isRoad(highway) || tags.footway === 'sidewalk') {
+    return 'street';
+  }
+  return highway === 'cycleway' ? 'bikePath' : 'path';
+}

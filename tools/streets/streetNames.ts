@@ -1,0 +1,94 @@
+import RBush, {type BBox} from 'rbush';
+import {
+  metresBetween,
+  nearestOnSegment,
+  partWay,
+  type Point,
+} from '../../src/core/routing/graph';
+import type {Edge} from './edge';
+
+/** The cosine of the widest angle at which two lines run side by side. */
+const PARALLEL = Math.cos((30 * Math.PI) / 180);
+/** A shorter segment rounds a corner or a tree, and goes with its neighbours. */
+const TELLING_M = 12;
+
+type NamedLine = Pick<Edge, 'line' | 'street' | 'offGround'>;
+
+interface Segment extends BBox {
+  a: Point;
+  b: Point;
+  of: NamedLine;
+}
+
+/** Gives sidewalks and bike paths the name of the street that they follow. */
+export class StreetNames {
+  private readonly segments = new RBush<Segment>();
+
+  constructor(streets: readonly NamedLine[]) {
+    this.segments.load(
+      streets.flatMap(of =>
+        of.line.slice(1).map((b, i) => {
+          const a = of.line[i];
+          return {
+            minX: Math.min(a.x, b.x),
+            minY: Math.min(a.y, b.y),
+            maxX: Math.max(a.x, b.x),
+            maxY: Math.max(a.y, b.y),
+            a,
+            b,
+            of,
+          };
+        }),
+      ),
+    );
+  }
+
+  /** The edge with its name, in parts if it goes round a corner. */
+  name(edge: Edge): Edge[] {
+    if (edge.borrowsWithinM === 0) {
+      return [edge];
+    }
+    const {line} = edge;
+    const lengths = line.slice(1).map((b, i) => metresBetween(line[i], b));
+    const tellingM = Math.min(TELLING_M, Math.max(...lengths) / 2);
+    const parts: {start: number; street: string | null}[] = [];
+    lengths.forEach((metres, i) => {
+      if (metres >= tellingM) {
+        const street = this.beside(line[i], line[i + 1], edge);
+        if (street !== parts.at(-1)?.street) {
+          parts.push({start: parts.length === 0 ? 0 : i, street});
+        }
+      }
+    });
+    return parts.map(({start, street}, i) => ({
+      ...edge,
+      street,
+      line: line.slice(start, (parts[i + 1]?.start ?? line.length) + 1),
+    }));
+  }
+
+  private beside(from: Point, to: Point, edge: Edge): string | null {
+    const middle = partWay(from, to, 0.5);
+    let leastM = edge.borrowsWithinM;
+    let street = null;
+    for (const {a, b, of} of this.segments.search({
+      minX: middle.x - leastM,
+      minY: middle.y - leastM,
+      maxX: middle.x + leastM,
+      maxY: middle.y + leastM,
+    })) {
+      const cosine =
+        ((to.x - from.x) * (b.x - a.x) + (to.y - from.y) * (b.y - a.y)) /
+        (metresBetween(from, to) * metresBetween(a, b));
+      // A path on the ground does not follow the viaduct above it.
+      if (Math.abs(cosine) >= PARALLEL && (edge.offGround || !of.offGround)) {
+        const metres = metresBetween(middle, nearestOnSegment(middle, a, b));
+        if (metres < leastM) {
+          leastM = metres;
+          street = of.street;
+        }
+      }
+    }
+    return street;
+  }
+}
