@@ -34,6 +34,8 @@ export interface CityMapProps {
   lines?: readonly MapLine[];
   /** Pins numbered from 1. */
   stops?: readonly LatLon[];
+  /** Under another screen it gives up its bitmaps, and keeps its camera. */
+  covered?: boolean;
   onStationPress?: (stationId: string) => void;
   /** A tap on bare map. */
   onPress?: (point: LatLon) => void;

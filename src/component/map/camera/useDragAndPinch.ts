@@ -1,0 +1,101 @@
+import {useMemo} from 'react';
+import {Gesture} from 'react-native-gesture-handler';
+import {useReducedMotion, useSharedValue} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import {
+  dragBy,
+  keepOverCity,
+  sharpSpan,
+  zoomAbout,
+  type ScreenPoint,
+  type Viewport,
+} from '../../../core/map/view';
+import {fly, jump, type Rig} from './rig';
+
+/** Points that a finger may stray and still be tapping. */
+export const TOUCH_SLOP = 8;
+
+/** In points a second. */
+const FLING = {slowest: 150, fastest: 4000};
+const GLIDE_MS = 700;
+/** A cubic ease-out starts at three times its mean speed. */
+const GLIDE_SECONDS_AT_FULL_SPEED = GLIDE_MS / 1000 / 3;
+
+/** The drag follows the fingers' midpoint, and the pinch scales about it. */
+export function useDragAndPinch(
+  rig: Rig,
+  viewport: Viewport,
+  onGrab: () => void,
+) {
+  const isMotionReduced = useReducedMotion();
+  const isGliding = useSharedValue(false);
+  const focus = useSharedValue<ScreenPoint | null>(null);
+
+  return useMemo(() => {
+    const {camera, goal, isDragged, isPinched, city} = rig;
+
+    const zoomTo = (span: number, spot: ScreenPoint) => {
+      'worklet';
+      if (span !== camera.get().span) {
+        jump(
+          rig,
+          keepOverCity(zoomAbout(camera.get(), spot, span), viewport, city),
+        );
+      }
+    };
+
+    const drag = Gesture.Pan()
+      .minDistance(TOUCH_SLOP)
+      .averageTouches(true)
+      .onBegin(() => {
+        if (isGliding.get() && goal.get()?.span === camera.get().span) {
+          jump(rig, camera.get());
+        }
+        isGliding.set(false);
+        focus.set(null);
+      })
+      .onStart(({x, y}) => {
+        // A flight that is caught halfway is between sharp zooms.
+        zoomTo(sharpSpan(camera.get().span), {x, y});
+        isDragged.set(true);
+        scheduleOnRN(onGrab);
+      })
+      .onChange(({changeX: x, changeY: y}) => {
+        jump(rig, dragBy(camera.get(), {x, y}, viewport, city));
+      })
+      .onEnd(({velocityX, velocityY}, wasReleased) => {
+        const speed = Math.hypot(velocityX, velocityY);
+        // Fingers leave a pinch one by one, which would read as a fling.
+        const isFling = wasReleased && speed > FLING.slowest && !focus.get();
+        if (isFling && !isMotionReduced) {
+          const seconds =
+            GLIDE_SECONDS_AT_FULL_SPEED * Math.min(1, FLING.fastest / speed);
+          const glide = {x: velocityX * seconds, y: velocityY * seconds};
+          isGliding.set(true);
+          fly(rig, dragBy(camera.get(), glide, viewport, city), GLIDE_MS);
+        }
+        isDragged.set(false);
+      });
+
+    const pinch = Gesture.Pinch()
+      .onStart(() => {
+        isPinched.set(true);
+        scheduleOnRN(onGrab);
+      })
+      .onChange(({focalX: x, focalY: y, scaleChange, numberOfPointers}) => {
+        if (numberOfPointers > 1 && scaleChange > 0) {
+          focus.set({x, y});
+          zoomTo(camera.get().span / scaleChange, {x, y});
+        }
+      })
+      .onEnd(() => {
+        const spot = focus.get();
+        if (spot) {
+          zoomTo(sharpSpan(camera.get().span), spot);
+        }
+        isPinched.set(false);
+      });
+
+    return Gesture.Simultaneous(drag, pinch);
+  }, [focus, isGliding, isMotionReduced, onGrab, rig, viewport]);
+}

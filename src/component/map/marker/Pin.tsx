@@ -1,0 +1,112 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, type ViewProps} from 'react-native';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {MAX_ZOOM, type WorldPoint} from '../../../core/map';
+import {
+  PLAIN_TARGET,
+  spanAt,
+  toScreen,
+  type Target,
+} from '../../../core/map/view';
+import type {Rig} from '../camera/rig';
+import {inBrowser, toWholePixels} from '../pixels';
+
+interface PinboardProps {
+  rig: Rig;
+  children: ReactNode;
+}
+
+interface PinProps extends WorldPoint, Omit<ViewProps, 'style'> {
+  rig: Rig;
+  level: (typeof LEVELS)[number];
+  target?: Target;
+  dimmed?: boolean;
+}
+
+/** From the bottom up. */
+const LEVELS = [
+  'halo',
+  'paid',
+  'counted',
+  'cluster',
+  'free',
+  'stop',
+  'rider',
+  'featured',
+] as const;
+
+/** Carries every pin through a pan. It is never scaled, so neither are they. */
+export function Pinboard({
+  rig: {camera, origin, city},
+  children,
+}: PinboardProps) {
+  const following = useAnimatedStyle(() => {
+    const {x, y} = toScreen(camera.get(), origin);
+    return {
+      transform: [
+        {translateX: toWholePixels(x)},
+        {translateY: toWholePixels(y)},
+      ],
+    };
+  });
+  // TalkBack cannot reach a view outside its parent. An empty one costs nothing.
+  const width = Math.ceil((city.right - origin.x) / spanAt(MAX_ZOOM));
+  const height = Math.ceil((city.bottom - origin.y) / spanAt(MAX_ZOOM));
+  return (
+    <Animated.View style={[styles.board, {width, height}, following]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+/** Holds its child over a point of the world. */
+export function Pin({
+  rig: {span, origin},
+  x,
+  y,
+  level,
+  target: {width, height, lift} = PLAIN_TARGET,
+  dimmed,
+  ...view
+}: PinProps) {
+  const east = x - origin.x;
+  const south = y - origin.y;
+  const following = useAnimatedStyle(() => ({
+    transform: [
+      {translateX: toWholePixels(east / span.get() - width / 2)},
+      {translateY: toWholePixels(south / span.get() - height / 2 - lift)},
+    ],
+  }));
+  const zIndex = LEVELS.indexOf(level);
+  return (
+    <Animated.View
+      {...view}
+      style={[
+        styles.pin,
+        view.role === 'button' ? styles.button : styles.inert,
+        dimmed && styles.dimmed,
+        {width, height, zIndex},
+        following,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  board: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    ...inBrowser({willChange: 'transform'}),
+  },
+  pin: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  button: {pointerEvents: 'box-none'},
+  inert: {pointerEvents: 'none'},
+  dimmed: {opacity: 0.6},
+});

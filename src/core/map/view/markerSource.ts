@@ -1,0 +1,113 @@
+import {isWithin, nearestFirst, type Bounds, type LatLon} from '../../geo';
+import type {LiveStation} from '../../stations';
+import {project, unproject} from '../mercator';
+import {holds, type Box} from './box';
+import {
+  boxInView,
+  clearCentre,
+  toWorld,
+  zoomAt,
+  type Camera,
+  type Viewport,
+} from './camera';
+import {clusterAt} from './clusters';
+import type {Marker, StationMarker} from './marker';
+
+export interface MarkerSource {
+  /** The markers on screen and just off it, in an order that a pan keeps. */
+  markersAround(camera: Camera, viewport: Viewport): Marker[];
+  /** The paid stations that show their count. */
+  countedIds(
+    camera: Camera,
+    viewport: Viewport,
+    rider: LatLon | null,
+  ): ReadonlySet<string>;
+}
+
+/** From this zoom up nothing is clustered, and paid stations show counts. */
+export const STREET_ZOOM = 15;
+/** Points past the screen's edge in which markers and lines wait, drawn. */
+export const OFFSCREEN_MARGIN = 90;
+const COUNTED_STATIONS = 30;
+
+function boundsOf({left, top, right, bottom}: Box): Bounds {
+  const {lat: north, lon: west} = unproject({x: left, y: top});
+  const {lat: south, lon: east} = unproject({x: right, y: bottom});
+  return {west, south, east, north};
+}
+
+/** A plain loop: this runs over every station for each step of a pan. */
+function stationsIn(
+  {west, south, east, north}: Bounds,
+  stations: readonly LiveStation[],
+): LiveStation[] {
+  const found = [];
+  for (let i = 0; i < stations.length; i++) {
+    const {lat, lon} = stations[i];
+    if (lon >= west && lon <= east && lat >= south && lat <= north) {
+      found.push(stations[i]);
+    }
+  }
+  return found;
+}
+
+/** Does no work until asked, and clusters only the zooms that are shown. */
+export function createMarkerSource(
+  stations: readonly LiveStation[],
+  featuredIds: readonly string[],
+): MarkerSource {
+  const clustered = new Map<number, Marker[]>();
+  const isFeatured = ({id}: LiveStation) => featuredIds.includes(id);
+
+  function markerOf(station: LiveStation): StationMarker {
+    const {x, y} = project(station);
+    return {kind: 'station', x, y, station, featured: isFeatured(station)};
+  }
+
+  function clusteredAt(zoom: number): Marker[] {
+    const markers = clustered.get(zoom) ?? [
+      ...clusterAt(
+        zoom,
+        stations.filter(station => !isFeatured(station)),
+      ),
+      ...stations.filter(isFeatured).map(markerOf),
+    ];
+    clustered.set(zoom, markers);
+    return markers;
+  }
+
+  return {
+    markersAround(camera, viewport) {
+      const box = boxInView(camera, viewport, OFFSCREEN_MARGIN);
+      const zoom = Math.floor(zoomAt(camera.span));
+      return zoom >= STREET_ZOOM
+        ? stationsIn(boundsOf(box), stations).map(markerOf)
+        : clusteredAt(zoom).filter(marker => holds(box, marker));
+    },
+
+    countedIds(camera, viewport, rider) {
+      const ids = new Set<string>();
+      if (zoomAt(camera.span) < STREET_ZOOM) {
+        return ids;
+      }
+      const aboveCard = {
+        ...viewport,
+        height: viewport.height - viewport.bottom,
+      };
+      const visible = boundsOf(boxInView(camera, aboveCard));
+      const from =
+        rider && isWithin(rider, visible)
+          ? rider
+          : unproject(toWorld(camera, clearCentre(viewport)));
+      const paid = stationsIn(visible, stations).filter(
+        ({category}) => category === 'paid',
+      );
+      for (const {id} of nearestFirst(from, paid)) {
+        if (ids.add(id).size === COUNTED_STATIONS) {
+          break;
+        }
+      }
+      return ids;
+    },
+  };
+}

@@ -1,0 +1,138 @@
+import type {TileId} from '../tileFormat';
+import type {TilePicture} from '../tilePicture';
+import type {TileReader} from '../tileReader';
+import type {Scene, ScreenPoint} from './camera';
+import {missingTiles, tilesToKeep, type PlannedTile} from './tilePlan';
+
+export interface StagedTile extends PlannedTile {
+  key: number;
+  picture: TilePicture;
+}
+
+export interface StageState {
+  /** From the bottom one to the top. */
+  tiles: readonly StagedTile[];
+  /** The last scene that was drawn as far as it can be. */
+  finished: Scene | null;
+  /** Whether that scene has a hole where a tile could not be read. */
+  damaged: boolean;
+}
+
+export interface TileStage {
+  /** Works towards this scene, a tile a frame. Null gives up every tile. */
+  show(scene: Scene | null): void;
+  /** Reads the damaged tiles again. */
+  retry(): void;
+  state(): StageState;
+  subscribe(listener: () => void): () => void;
+}
+
+const EMPTY: StageState = {tiles: [], finished: null, damaged: false};
+const NO_HEADING = {x: 0, y: 0};
+
+export function tileName({z, x, y}: TileId): string {
+  return `${z}-${x}-${y}`;
+}
+
+function headingBetween(from: Scene | null, to: Scene | null): ScreenPoint {
+  if (!from || to?.motion !== 'panning') {
+    return NO_HEADING;
+  }
+  const x = to.camera.x - from.camera.x;
+  const y = to.camera.y - from.camera.y;
+  const length = Math.hypot(x, y);
+  return length > 0 ? {x: x / length, y: y / length} : NO_HEADING;
+}
+
+export function createTileStage(
+  reader: TileReader,
+  onNextFrame: (work: () => void) => void,
+): TileStage {
+  const listeners = new Set<() => void>();
+  const reads = new Map<string, TilePicture | 'reading' | 'damaged'>();
+  let state = EMPTY;
+  let scene: Scene | null = null;
+  let heading = NO_HEADING;
+  let isScheduled = false;
+  let nextKey = 0;
+
+  function publish(next: StageState) {
+    state = next;
+    listeners.forEach(listener => listener());
+  }
+
+  function schedule() {
+    if (!isScheduled) {
+      isScheduled = true;
+      onNextFrame(step);
+    }
+  }
+
+  /** Starts on the tiles that are newly wanted, and forgets all others. */
+  function readOnly(wanted: readonly PlannedTile[]) {
+    const ids = new Map(wanted.map(({id}) => [tileName(id), id]));
+    reads.forEach((_, name) => ids.has(name) || reads.delete(name));
+    ids.forEach(async (id, name) => {
+      if (!reads.has(name)) {
+        reads.set(name, 'reading');
+        reads.set(name, await reader.read(id).catch(() => 'damaged' as const));
+        schedule();
+      }
+    });
+  }
+
+  function firstRead(wanted: readonly PlannedTile[]): StagedTile[] {
+    for (const tile of wanted) {
+      const picture = reads.get(tileName(tile.id));
+      if (typeof picture === 'object') {
+        return [{...tile, picture, key: nextKey++}];
+      }
+    }
+    return [];
+  }
+
+  function step() {
+    isScheduled = false;
+    if (!scene) {
+      return;
+    }
+    const before = state.tiles;
+    const added = firstRead(missingTiles(scene, heading, before));
+    const kept = tilesToKeep(scene, heading, [...before, ...added]);
+    const hasChanged =
+      kept.length !== before.length ||
+      kept.some((tile, i) => tile !== before[i]);
+    const tiles = hasChanged ? kept : before;
+    const missing = missingTiles(scene, heading, tiles);
+    readOnly(missing);
+    if (missing.every(({id}) => reads.get(tileName(id)) === 'damaged')) {
+      publish({tiles, finished: scene, damaged: missing.length > 0});
+    } else if (hasChanged) {
+      publish({...state, tiles});
+      schedule();
+    }
+  }
+
+  return {
+    show(next) {
+      heading = headingBetween(scene, next);
+      scene = next;
+      if (next) {
+        schedule();
+      } else {
+        reads.clear();
+        publish(EMPTY);
+      }
+    },
+    retry() {
+      reads.clear();
+      publish({...EMPTY, tiles: state.tiles});
+      schedule();
+    },
+    state: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
