@@ -11,6 +11,7 @@ const UNTRANSPILED = [
   '@tanstack',
   '@mapbox',
   'react-redux',
+  'react-error-boundary',
   'immer',
   'lucide-react-native',
   'standard-navigation',
