@@ -14,7 +14,7 @@ export function MapFault({top, bottom, onRedraw}: MapFaultProps) {
   return (
     <View testID="map-fault" style={[styles.clearPart, {top, bottom}]}>
       <Banner
-        glyph="warning"
+        glyph="alert"
         message={text.map.fault}
         action={{label: text.map.redraw, onPress: onRedraw}}
       />

@@ -1,11 +1,9 @@
-import {counted} from '../counted';
-
-const ebikes = counted('e-bike', 'e-bikes');
+import {station} from './station';
 
 export const map = {
   credit: '© OpenStreetMap contributors',
   station: (name: string, count: number, isFree: boolean) =>
-    `${name}, ${ebikes(count)}, ${isFree ? 'free' : 'paid'}`,
+    `${name}, ${station.ebikes(count)}, ${isFree ? 'free' : 'paid'}`,
   cluster: (stations: number, free: number) =>
     `Group of ${stations} stations, ${free > 0 ? free : 'none'} free`,
   rider: 'You are here',

@@ -1,12 +1,10 @@
-import {counted} from '../counted';
 import type {map as english} from '../en/map';
-
-const ebikes = counted('bici eléctrica', 'bicis eléctricas');
+import {station} from './station';
 
 export const map: typeof english = {
   credit: '© Colaboradores de OpenStreetMap',
   station: (name, count, isFree) =>
-    `${name}, ${ebikes(count)}, ${isFree ? 'gratis' : 'de pago'}`,
+    `${name}, ${station.ebikes(count)}, ${isFree ? 'gratis' : 'de pago'}`,
   cluster: (stations, free) =>
     `Grupo de ${stations} estaciones, ${free > 0 ? free : 'ninguna'} gratis`,
   rider: 'Estás aquí',

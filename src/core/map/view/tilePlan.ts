@@ -18,9 +18,9 @@ export interface PlannedTile {
 
 // Bitmaps are counted in screenfuls. At 390 by 844 points and 3x, 64 MB is 5.4
 // of them, and markers and the route line need the rest.
-const USUAL_SCREENS = 4.1;
+const USUAL_SCREENS = 4.2;
 const MOST_SCREENS = 4.6;
-const LOOK_AHEAD_POINTS = 140;
+const LOOK_AHEAD_POINTS = 120;
 
 export function bitmapArea(tiles: readonly PlannedTile[]): number {
   return tiles.reduce(
@@ -97,7 +97,7 @@ function isHidden(
 ): boolean {
   return isCovered(
     overlapOf(tile.box, view),
-    by.filter(other => other !== tile).map(({box}) => box),
+    by.map(({box}) => box),
   );
 }
 
@@ -133,44 +133,53 @@ export function missingTiles(
     );
 
   if (motion === 'zooming') {
-    const coarse = tilesOver(view, Math.floor(zoomAt(camera.span)), TILE_SIZE);
-    return lacking(coarse, mounted, view);
+    const level = Math.floor(zoomAt(camera.span));
+    const coarse = tilesOver(view, level, TILE_SIZE);
+    const gaps = lacking(coarse, mounted, view);
+    const shown = mounted.filter(({box}) => overlaps(box, view));
+    if (gaps.length === 0 || fits([...shown, ...gaps], USUAL_SCREENS, scene)) {
+      return gaps;
+    }
+    // Room is made by replacing fine tiles too.
+    return lacking(
+      coarse,
+      shown.filter(({id}) => id.z <= level),
+      view,
+    );
   }
 
   const {z, size} = tileScaleAt(camera.span);
   const sharp = sharpIn(mounted, scene);
-  const inView = tilesOver(view, z, size);
-  if (!fits(inView, USUAL_SCREENS, scene)) {
-    const halves = widenToGrid(view, z + 1);
-    const cropped = inView.map(tile => ({
-      ...tile,
-      box: overlapOf(tile.box, halves),
-    }));
-    return lacking(cropped, sharp, view);
-  }
-
-  const missing = lacking(inView, sharp, view);
-  if (missing.length > 0 || motion === 'resting') {
-    return missing;
-  }
   const soon = boxAhead(scene, heading);
-  const ahead = tilesOver(soon, z, size).filter(
-    ({box}) => !overlaps(box, view),
+  const whole = tilesOver(soon, z, size);
+  const halves = widenToGrid(soon, z + 1);
+  const wanted = fits(whole, USUAL_SCREENS, scene)
+    ? whole
+    : whole.map(tile => ({...tile, box: overlapOf(tile.box, halves)}));
+  const inView = lacking(wanted, sharp, view);
+  if (inView.length > 0) {
+    return inView;
+  }
+  const needed = sharp.filter(({box}) => overlaps(box, soon));
+  return lacking(wanted, sharp, soon).filter(tile =>
+    fits(
+      [...needed.filter(({box}) => !isCovered(box, [tile.box])), tile],
+      USUAL_SCREENS,
+      scene,
+    ),
   );
-  return fits([...inView, ...ahead], USUAL_SCREENS, scene)
-    ? lacking(ahead, sharp, soon)
-    : [];
 }
 
-function boxAhead(
-  {camera: {x, y, span}, viewport}: Scene,
-  heading: ScreenPoint,
-): Box {
-  const reach = LOOK_AHEAD_POINTS * span;
-  return boxInView(
-    {x: x + heading.x * reach, y: y + heading.y * reach, span},
-    viewport,
-  );
+/** What is in view, and what soon will be. */
+function boxAhead({camera, viewport}: Scene, {x, y}: ScreenPoint): Box {
+  const {left, top, right, bottom} = boxInView(camera, viewport);
+  const reach = LOOK_AHEAD_POINTS * camera.span;
+  return {
+    left: left + Math.min(0, x) * reach,
+    top: top + Math.min(0, y) * reach,
+    right: right + Math.max(0, x) * reach,
+    bottom: bottom + Math.max(0, y) * reach,
+  };
 }
 
 /** The tiles that are worth their bitmaps, from the bottom one to the top. */
@@ -202,7 +211,12 @@ export function tilesToKeep<Tile extends PlannedTile>(
   }
   shed(USUAL_SCREENS, ({box}) => !overlaps(box, view) && !overlaps(box, soon));
   shed(USUAL_SCREENS, ({box}) => !overlaps(box, view));
-  shed(USUAL_SCREENS, tile => old.includes(tile) && isHidden(tile, kept, view));
+  shed(
+    USUAL_SCREENS,
+    tile =>
+      old.includes(tile) &&
+      isHidden(tile, kept.slice(0, kept.indexOf(tile)), view),
+  );
   shed(MOST_SCREENS, tile => old.includes(tile));
   return kept;
 }
