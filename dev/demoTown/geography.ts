@@ -1,6 +1,6 @@
 import type {City} from '../../src/core/city';
 import type {LatLon} from '../../src/core/geo';
-import {blob, rounded, type Line, type Point} from './plane';
+import {blob, type Point} from './plane';
 
 // In the open Atlantic, where no real town is.
 const CENTRE = {lat: 36, lon: -45};
@@ -20,43 +20,6 @@ export const demoCity: City = {
   feedUrl: '/feeds/demo-town/gbfs.json',
   bounds: {west: -45.07, south: 35.93, east: -44.93, north: 36.07},
   centre: CENTRE,
-};
-
-/** The river's middle and its half width, from the bay northwards. */
-const RIVER = [
-  {x: 500, y: -3900, half: 1150},
-  {x: 400, y: -2900, half: 520},
-  {x: 100, y: -2200, half: 150},
-  {x: 150, y: -1300, half: 115},
-  {x: 620, y: -400, half: 110},
-  {x: 600, y: 600, half: 110},
-  {x: 500, y: 1200, half: 105},
-  {x: -50, y: 1900, half: 100},
-  {x: -150, y: 2700, half: 100},
-  {x: 200, y: 3400, half: 110},
-  {x: 250, y: 4100, half: 260},
-];
-
-// prettier-ignore
-const WEST_COAST: Line = [
-  [-1100, 4300], [-2100, 3600], [-2100, 2700], [-2900, 1900], [-3000, 700],
-  [-2400, -200], [-2900, -1200], [-2800, -2500], [-1800, -3700],
-];
-// prettier-ignore
-const EAST_COAST: Line = [
-  [2700, -3300], [3000, -2100], [2700, -1200], [3400, -200], [3300, 1100],
-  [2600, 2000], [2700, 3000], [1700, 4000],
-];
-
-export const banks = {
-  west: rounded([
-    ...RIVER.map(({x, y, half}): Point => [x - half, y]),
-    ...WEST_COAST,
-  ]),
-  east: rounded([
-    ...RIVER.map(({x, y, half}): Point => [x + half, y]).reverse(),
-    ...EAST_COAST,
-  ]),
 };
 
 const ISLAND_CENTRE: Point = [480, -3900];

@@ -1,13 +1,15 @@
-import {banks, boulevards, footbridge, island, largeParks} from './geography';
+import {boulevards, footbridge, island, largeParks} from './geography';
 import {
   between,
   blob,
   cut,
   inset,
+  isInside,
   segmentsOf,
   type Line,
   type Point,
 } from './plane';
+import {banks, mainland} from './terrain';
 
 /** Farther than any shore is from anywhere in town. */
 export const FAR_M = 9000;
@@ -33,12 +35,25 @@ function acrossTown(y: number): Line[] {
   return segmentsOf(cut([-FAR_M, y], [FAR_M, y], shores)).slice(1, -1);
 }
 
+/** Winds out of town to the edge of the map, west for -1 and east for 1. */
+function countryRoad([x, y]: Point, side: number, name: string): Road {
+  const line = Array.from({length: 80}, (_, i): Point => [
+    x + side * 200 * i,
+    y + (i * y) / 50 + 300 * (1 - Math.cos(i / 4)),
+  ]);
+  return {tags: {highway: 'primary', name}, line};
+}
+
 function crossTownRoads(): Road[] {
   const primary = {highway: 'primary', cycleway: 'lane', sidewalk: 'both'};
   const roads: Road[] = [];
   for (const {y, name, bridge} of boulevards) {
     const [west, span, east] = acrossTown(y);
     roads.push(...[west, east].map(line => ({tags: {...primary, name}, line})));
+    roads.push(countryRoad(east[1], 1, name));
+    if (isInside([west[0][0] - 1500, y], mainland[0])) {
+      roads.push(countryRoad(west[0], -1, name));
+    }
     if (bridge) {
       roads.push({tags: {...primary, name: bridge, bridge: 'yes'}, line: span});
     }

@@ -6,14 +6,14 @@ import {
   type Basemap,
   type BasemapFeature,
 } from '../../tools/tiles/basemap';
-import {banks, island, largeParks, neighbourhoods, toLatLon} from './geography';
+import {island, largeParks, neighbourhoods, toLatLon} from './geography';
 import {parkDrives, shoreDrives} from './mainRoads';
 import {blob, type Line, type Point} from './plane';
+import {banks, HORIZON_M, mainland, woods} from './terrain';
 import type {TownPlan} from './townPlan';
 
 type Properties = BasemapFeature['properties'] & {layer: string};
 
-const SEA_RADIUS_M = 80_000;
 const FEATURE_TYPES = {1: 'point', 2: 'line', 3: 'polygon'} as const;
 
 function position(point: Point): Position {
@@ -59,18 +59,19 @@ function road({tags, nodes}: StreetWay): Feature {
 
 /** The town as GeoJSON, with the layers and kinds of the Protomaps schema. */
 export function drawTown({ways, squares}: TownPlan): Feature[] {
-  const sea = blob([0, 0], SEA_RADIUS_M, SEA_RADIUS_M);
+  const sea = blob([0, 0], 2 * HORIZON_M, 2 * HORIZON_M);
   const ponds = largeParks.map(({centre, radii}) =>
     blob(centre, radii[0] * 0.36, radii[1] * 0.24),
   );
   return [
-    area('water', 'ocean', sea, banks.west, banks.east, island.shore),
+    area('water', 'ocean', sea, ...mainland, island.shore),
     ...ponds.map(pond => area('water', 'lake', pond)),
     area('landuse', 'park', banks.west, shoreDrives.west),
     area('landuse', 'park', banks.east, shoreDrives.east),
     ...[island.shore, ...parkDrives, ...squares].map(ring =>
       area('landuse', 'park', ring),
     ),
+    ...woods.map(wood => area('landuse', 'wood', wood)),
     ...ways.map(road),
     ...[...neighbourhoods, island].map(({name, centre}) =>
       label('places', 'neighbourhood', name, centre),

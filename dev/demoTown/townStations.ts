@@ -34,7 +34,9 @@ function spreadOut(corners: Corner[], random: () => number): Corner[] {
   const chosen: Corner[] = [];
   for (const {corner} of shuffled) {
     const [nearest] = nearestFirst(corner, chosen);
-    if (!nearest || distanceBetween(corner, nearest) > LEAST_SPACING_M) {
+    const hasRoom =
+      !nearest || distanceBetween(corner, nearest) > LEAST_SPACING_M;
+    if (hasRoom && !chosen.some(({name}) => name === corner.name)) {
       chosen.push(corner);
     }
   }

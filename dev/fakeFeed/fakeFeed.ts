@@ -85,6 +85,10 @@ export function createFakeFeed(source: FeedSource) {
     },
     /** Holds a station at these counts from now on. */
     setCounts(stationId: string, counts: Counts) {
+      const {stations} = source.read('station_status', 0).data;
+      if (!stations?.some(row => String(row.station_id) === stationId)) {
+        throw new Error(`The feed has no station "${stationId}".`);
+      }
       heldCounts.set(stationId, counts);
     },
     /** Null when the feed hangs. `?peek` meets no fault and counts as no call. */

@@ -7,25 +7,33 @@ type Query = Partial<Record<string, string>>;
 
 const isCount = (text = '') => /^\d{1,6}$/.test(text);
 
-function putFault(feed: FakeFeed, {kind = '', after = '0'}: Query): Reply {
+function putFault(feed: FakeFeed, {kind = '', after = '0'}: Query) {
   if (!Object.hasOwn(FAULTS, kind) || !isCount(after)) {
     const kinds = Object.keys(FAULTS).join('|');
-    return textReply(400, `Expected ?kind=${kinds}, and perhaps &after=N.`);
+    throw new Error(`Expected ?kind=${kinds}, and perhaps &after=N.`);
   }
   feed.setFault(kind as Fault, Number(after));
-  return textReply(200, kind);
 }
 
-function putCounts(feed: FakeFeed, {id, ebikes, classic, docks}: Query): Reply {
+function putCounts(feed: FakeFeed, {id, ebikes, classic, docks}: Query) {
   if (!id || ![ebikes, classic, docks].every(isCount)) {
-    return textReply(400, 'Expected ?id=STATION&ebikes=N&classic=N&docks=N.');
+    throw new Error('Expected ?id=STATION&ebikes=N&classic=N&docks=N.');
   }
   feed.setCounts(id, {
     ebikes: Number(ebikes),
     classic: Number(classic),
     docks: Number(docks),
   });
-  return textReply(200, 'Held.');
+}
+
+function put(feed: FakeFeed, control: string, url: URL): Reply {
+  const apply = control === 'fault' ? putFault : putCounts;
+  try {
+    apply(feed, Object.fromEntries(url.searchParams));
+    return textReply(200, 'Done.');
+  } catch (error) {
+    return textReply(400, (error as Error).message);
+  }
 }
 
 /** Serves /feeds/NAME/FILE and its controls, opening a source when first asked. */
@@ -44,18 +52,13 @@ export function createFeedRoutes(
     const feed = opened.get(name) ?? createFakeFeed(open());
     opened.set(name, feed);
 
-    const query = Object.fromEntries(url.searchParams);
-    switch (`${method} ${file}`) {
-      case 'GET fault':
-        return textReply(200, feed.getFault());
-      case 'PUT fault':
-        return putFault(feed, query);
-      case 'PUT counts':
-        return putCounts(feed, query);
-      default:
-        return method === 'GET'
-          ? feed.answer(url, Date.now())
-          : textReply(405, 'GET a file, or PUT fault or counts.');
+    if (method === 'GET') {
+      return file === 'fault'
+        ? textReply(200, feed.getFault())
+        : feed.answer(url, Date.now());
     }
+    return method === 'PUT' && (file === 'fault' || file === 'counts')
+      ? put(feed, file, url)
+      : textReply(405, 'GET a file, or PUT fault or counts.');
   };
 }

@@ -23,7 +23,6 @@ const FAILED_FEED_REQUEST = /^Failed to load resource.*\/feeds\//;
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   addressOf: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a pattern here.
     async ({}, provide) => {
       const servers = new Map<TestCity, RunningPreview>();
       await provide(async city => {
