@@ -1,12 +1,12 @@
-import {partWay, type Grid} from '../../src/core/routing/graph';
-import {addTo, toVertex, type Edge, type Vertex} from './edge';
+import {partWay, type Grid, type Point} from '../../src/core/routing/graph';
+import {addTo, type Edge} from './edge';
 
 /** Groups edges by cell, cutting those that cross a border. */
 export function cutIntoCells(
-  edges: readonly Edge[],
+  edges: Iterable<Edge<Point>>,
   grid: Grid,
-): Map<number, Edge[]> {
-  const cells = new Map<number, Edge[]>();
+): Map<number, Edge<Point>[]> {
+  const cells = new Map<number, Edge<Point>[]>();
   for (const edge of edges) {
     const line = [edge.line[0]];
     for (let i = 1; i < edge.line.length; i++) {
@@ -27,7 +27,7 @@ export function cutIntoCells(
   return cells;
 }
 
-function borderCrossings(a: Vertex, b: Vertex, sideM: number): Vertex[] {
+function borderCrossings(a: Point, b: Point, sideM: number): Point[] {
   const shares: number[] = [];
   for (const axis of ['x', 'y'] as const) {
     const low = Math.min(a[axis], b[axis]);
@@ -39,5 +39,6 @@ function borderCrossings(a: Vertex, b: Vertex, sideM: number): Vertex[] {
   }
   return shares
     .sort((one, other) => one - other)
-    .map(share => toVertex(partWay(a, b, share)));
+    .map(share => partWay(a, b, share))
+    .map(({x, y}) => ({x: Math.round(x), y: Math.round(y)}));
 }

@@ -1,29 +1,35 @@
 import type {EdgeKind, Point} from '../../src/core/routing/graph';
 
-/** A point in whole metres. Edges that share the object meet there. */
-export type Vertex = Point;
+/** A point in whole metres, numbered from 0. Edges that share it meet there. */
+export interface Vertex extends Point {
+  id: number;
+}
 
-export interface Edge extends EdgeKind {
-  line: Vertex[];
-  /** How far off a street may be to lend this edge its name; 0 if none may. */
+/** What directions say of an edge. */
+export interface Label extends Pick<EdgeKind, 'street' | 'way' | 'offGround'> {
+  /** How far off a street may be to lend its name; 0 if none may. */
   borrowsWithinM: number;
 }
 
-export function tailOf({line}: Edge): Vertex {
+export interface Edge<Place extends Point = Vertex> extends Pick<
+  EdgeKind,
+  'forward' | 'backward' | 'network'
+> {
+  line: Place[];
+  label: Label;
+}
+
+export function tailOf<Place extends Point>({line}: Edge<Place>): Place {
   return line[0];
 }
 
-export function headOf({line}: Edge): Vertex {
+export function headOf<Place extends Point>({line}: Edge<Place>): Place {
   return line[line.length - 1];
 }
 
-export function reversed(edge: Edge): Edge {
-  return {
-    ...edge,
-    line: edge.line.toReversed(),
-    forward: edge.backward,
-    backward: edge.forward,
-  };
+export function turnRound(edge: Edge<Point>): void {
+  edge.line.reverse();
+  [edge.forward, edge.backward] = [edge.backward, edge.forward];
 }
 
 export function addTo<Key, Item>(
@@ -37,8 +43,4 @@ export function addTo<Key, Item>(
   } else {
     groups.set(key, [item]);
   }
-}
-
-export function toVertex({x, y}: Point): Vertex {
-  return {x: Math.round(x), y: Math.round(y)};
 }

@@ -1,24 +1,31 @@
 import {
   packIntegers,
+  packKinds,
   type EdgeKind,
+  type Grid,
   type PieceFile,
+  type Point,
 } from '../../src/core/routing/graph';
-import {addTo, headOf, reversed, tailOf, type Edge, type Vertex} from './edge';
+import {addTo, headOf, tailOf, turnRound, type Edge} from './edge';
 
 /** Nodes are numbered along strips this tall, so that differences stay small. */
 const STRIP_M = 64;
 
-/** The cell and node number that a vertex has in each piece that holds it. */
-type Homes = Map<Vertex, {cell: number; node: number}[]>;
+/** The cell and number that a border node has in each piece that holds it. */
+type Homes = Map<Point, {cell: number; node: number}[]>;
 
 export function* encodePieces(
-  cells: ReadonlyMap<number, Edge[]>,
+  cells: ReadonlyMap<number, Edge<Point>[]>,
+  {sideM}: Grid,
 ): Generator<[cell: number, file: PieceFile]> {
   const homes: Homes = new Map();
   const pieces = [...cells].map(([cell, edges]) => {
     const nodes = [...new Set([...edges.map(tailOf), ...edges.map(headOf)])];
-    nodes.sort(alongStrips);
-    nodes.forEach((vertex, node) => addTo(homes, vertex, {cell, node}));
+    nodes.sort(alongStrips).forEach((point, node) => {
+      if (point.x % sideM === 0 || point.y % sideM === 0) {
+        addTo(homes, point, {cell, node});
+      }
+    });
     return {cell, edges, nodes};
   });
   for (const {cell, edges, nodes} of pieces) {
@@ -34,7 +41,7 @@ export function* encodePieces(
   }
 }
 
-function alongStrips(a: Vertex, b: Vertex): number {
+function alongStrips(a: Point, b: Point): number {
   return Math.floor(a.y / STRIP_M) - Math.floor(b.y / STRIP_M) || a.x - b.x;
 }
 
@@ -42,30 +49,35 @@ function differences(values: number[]): number[] {
   return values.map((value, i) => (i === 0 ? value : value - values[i - 1]));
 }
 
-function twinsOf(cell: number, nodes: Vertex[], homes: Homes): number[] {
-  return nodes.flatMap((vertex, node) => {
-    const ring = homes.get(vertex)!;
+function twinsOf(cell: number, nodes: Point[], homes: Homes): number[] {
+  return nodes.flatMap((point, node) => {
+    const ring = homes.get(point);
+    if (!ring || ring.length === 1) {
+      return [];
+    }
     const here = ring.findIndex(home => home.cell === cell);
     const next = ring[(here + 1) % ring.length];
-    return ring.length > 1 ? [node, next.cell, next.node] : [];
+    return [node, next.cell, next.node];
   });
 }
 
-function encodeEdges(unordered: Edge[], nodes: Vertex[]) {
-  const numbers = new Map(nodes.map((vertex, node) => [vertex, node]));
+function encodeEdges(unordered: Edge<Point>[], nodes: Point[]) {
+  const numbers = new Map(nodes.map((point, node) => [point, node]));
   const rows = unordered
     .map(edge => {
       const tail = numbers.get(tailOf(edge))!;
       const head = numbers.get(headOf(edge))!;
-      return tail <= head
-        ? {edge, tail, head}
-        : {edge: reversed(edge), tail: head, head: tail};
+      if (tail > head) {
+        turnRound(edge);
+      }
+      return {edge, tail: Math.min(tail, head), head: Math.max(tail, head)};
     })
     .sort((a, b) => a.tail - b.tail || a.head - b.head);
   const edges = rows.map(({edge}) => edge);
-  const bends = (axis: keyof Vertex) =>
-    edges.flatMap(({line}) =>
-      differences(line.map(vertex => vertex[axis])).slice(1, -1),
+  const bent = edges.filter(({line}) => line.length > 2);
+  const bends = (axis: keyof Point) =>
+    bent.flatMap(({line}) =>
+      differences(line.map(point => point[axis])).slice(1, -1),
     );
   return {
     tails: packIntegers(differences(rows.map(({tail}) => tail))),
@@ -77,11 +89,11 @@ function encodeEdges(unordered: Edge[], nodes: Vertex[]) {
   };
 }
 
-function encodeKinds(edges: Edge[]) {
+function encodeKinds(edges: Edge<Point>[]) {
   const kinds: EdgeKind[] = [];
   const places = new Map<string, number>();
-  const kindOf = edges.map(edge => {
-    const {street, way, offGround, forward, backward, network} = edge;
+  const kindOf = edges.map(({label, forward, backward, network}) => {
+    const {street, way, offGround} = label;
     const kind = {street, way, offGround, forward, backward, network};
     const key = Object.values(kind).join();
     if (!places.has(key)) {
@@ -89,5 +101,5 @@ function encodeKinds(edges: Edge[]) {
     }
     return places.get(key)!;
   });
-  return {kindOf: packIntegers(kindOf), kinds};
+  return {kindOf: packIntegers(kindOf), ...packKinds(kinds)};
 }

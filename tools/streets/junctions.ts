@@ -1,20 +1,22 @@
-import {addTo, headOf, reversed, tailOf, type Edge, type Vertex} from './edge';
+import {lengthOf} from '../../src/core/routing/graph';
+import {headOf, tailOf, turnRound, type Edge, type Label} from './edge';
+
+/** A shorter edge, such as a kerb ramp, takes the label of the one it joins. */
+const STUB_M = 10;
 
 /** Cuts edges wherever another one, or their own line again, meets them. */
-export function splitAtJunctions(edges: readonly Edge[]): Edge[] {
-  const seen = new Set<Vertex>();
-  const junctions = new Set<Vertex>();
-  for (const {line} of edges) {
-    for (const vertex of line) {
-      (seen.has(vertex) ? junctions : seen).add(vertex);
-    }
-  }
+export function splitAtJunctions(
+  edges: readonly Edge[],
+  vertexCount: number,
+): Edge[] {
+  const uses = new Uint16Array(vertexCount);
+  edges.forEach(({line}) => line.forEach(({id}) => uses[id]++));
   const parts: Edge[] = [];
   for (const edge of edges) {
     const {line} = edge;
     let start = 0;
     for (let i = 1; i < line.length; i++) {
-      if (i === line.length - 1 || junctions.has(line[i])) {
+      if (i === line.length - 1 || uses[line[i].id] > 1) {
         parts.push({...edge, line: line.slice(start, i + 1)});
         start = i;
       }
@@ -23,49 +25,64 @@ export function splitAtJunctions(edges: readonly Edge[]): Edge[] {
   return parts;
 }
 
-/** Joins like edges end to end where nothing else meets them. */
-export function joinChains(edges: readonly Edge[]): Edge[] {
-  const meeting = new Map<Vertex, Edge[]>();
-  for (const edge of edges) {
-    addTo(meeting, tailOf(edge), edge);
-    addTo(meeting, headOf(edge), edge);
-  }
-  const used = new Set<Edge>();
+/** Joins like edges end to end where nothing else meets them, in place. */
+export function joinChains(edges: Edge[], vertexCount: number): Edge[] {
+  const degree = new Uint16Array(vertexCount);
+  // Where just two edges meet, the XOR of their numbers gives one from the other.
+  const pair = new Int32Array(vertexCount);
+  edges.forEach((edge, i) => {
+    for (const {id} of [tailOf(edge), headOf(edge)]) {
+      degree[id]++;
+      pair[id] ^= i;
+    }
+  });
+  const used = new Uint8Array(edges.length);
 
-  const extend = (chain: Edge): Edge => {
-    for (;;) {
-      const end = headOf(chain);
-      const met = meeting.get(end)!;
-      const next = met.length === 2 && met.find(edge => !used.has(edge));
-      if (!next) {
-        return chain;
+  const extendHead = (first: number) => {
+    const chain = edges[first];
+    for (let last = first; degree[headOf(chain).id] === 2;) {
+      last ^= pair[headOf(chain).id];
+      if (used[last] || !append(chain, edges[last])) {
+        return;
       }
-      const onward = tailOf(next) === end ? next : reversed(next);
-      if (!isAlike(chain, onward)) {
-        return chain;
-      }
-      used.add(next);
-      chain = {...chain, line: chain.line.concat(onward.line.slice(1))};
+      used[last] = 1;
     }
   };
 
   const chains: Edge[] = [];
-  for (const edge of edges) {
-    if (!used.has(edge)) {
-      used.add(edge);
-      chains.push(extend(reversed(extend(edge))));
+  edges.forEach((edge, i) => {
+    if (!used[i]) {
+      used[i] = 1;
+      extendHead(i);
+      turnRound(edge);
+      extendHead(i);
+      chains.push(edge);
     }
-  }
+  });
   return chains;
 }
 
-function isAlike(a: Edge, b: Edge): boolean {
-  return (
-    a.street === b.street &&
-    a.way === b.way &&
-    a.offGround === b.offGround &&
-    a.forward === b.forward &&
-    a.backward === b.backward &&
-    a.borrowsWithinM === b.borrowsWithinM
-  );
+function append(chain: Edge, next: Edge): boolean {
+  if (tailOf(next) !== headOf(chain)) {
+    turnRound(next);
+  }
+  const label = sharedLabel(chain, next);
+  if (
+    !label ||
+    chain.forward !== next.forward ||
+    chain.backward !== next.backward
+  ) {
+    return false;
+  }
+  chain.label = label;
+  chain.line = chain.line.concat(next.line.slice(1));
+  return true;
+}
+
+function sharedLabel(a: Edge, b: Edge): Label | null {
+  const [long, short] = lengthOf(a.line) > lengthOf(b.line) ? [a, b] : [b, a];
+  const agree = (key: keyof Label) => a.label[key] === b.label[key];
+  const isAlike = agree('street') && agree('way') && agree('borrowsWithinM');
+  const isStub = lengthOf(short.line) < STUB_M && short.label.way !== 'stairs';
+  return agree('offGround') && (isAlike || isStub) ? long.label : null;
 }

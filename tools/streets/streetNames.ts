@@ -5,19 +5,19 @@ import {
   partWay,
   type Point,
 } from '../../src/core/routing/graph';
-import type {Edge} from './edge';
+import type {Edge, Label} from './edge';
 
 /** The cosine of the widest angle at which two lines run side by side. */
 const PARALLEL = Math.cos((30 * Math.PI) / 180);
 /** A shorter segment rounds a corner or a tree, and goes with its neighbours. */
 const TELLING_M = 12;
 
-type NamedLine = Pick<Edge, 'line' | 'street' | 'offGround'>;
+type NamedLine = Pick<Edge<Point>, 'line' | 'label'>;
 
 interface Segment extends BBox {
   a: Point;
   b: Point;
-  of: NamedLine;
+  label: Label;
 }
 
 /** Gives sidewalks and bike paths the name of the street that they follow. */
@@ -26,9 +26,9 @@ export class StreetNames {
 
   constructor(streets: readonly NamedLine[]) {
     this.segments.load(
-      streets.flatMap(of =>
-        of.line.slice(1).map((b, i) => {
-          const a = of.line[i];
+      streets.flatMap(({line, label}) =>
+        line.slice(1).map((b, i) => {
+          const a = line[i];
           return {
             minX: Math.min(a.x, b.x),
             minY: Math.min(a.y, b.y),
@@ -36,7 +36,7 @@ export class StreetNames {
             maxY: Math.max(a.y, b.y),
             a,
             b,
-            of,
+            label,
           };
         }),
       ),
@@ -44,17 +44,17 @@ export class StreetNames {
   }
 
   /** The edge with its name, in parts if it goes round a corner. */
-  name(edge: Edge): Edge[] {
-    if (edge.borrowsWithinM === 0) {
+  name(edge: Edge<Point>): Edge<Point>[] {
+    const {line, label} = edge;
+    if (label.borrowsWithinM === 0) {
       return [edge];
     }
-    const {line} = edge;
     const lengths = line.slice(1).map((b, i) => metresBetween(line[i], b));
     const tellingM = Math.min(TELLING_M, Math.max(...lengths) / 2);
     const parts: {start: number; street: string | null}[] = [];
     lengths.forEach((metres, i) => {
       if (metres >= tellingM) {
-        const street = this.beside(line[i], line[i + 1], edge);
+        const street = this.beside(line[i], line[i + 1], label);
         if (street !== parts.at(-1)?.street) {
           parts.push({start: parts.length === 0 ? 0 : i, street});
         }
@@ -62,16 +62,16 @@ export class StreetNames {
     });
     return parts.map(({start, street}, i) => ({
       ...edge,
-      street,
+      label: {...label, street},
       line: line.slice(start, (parts[i + 1]?.start ?? line.length) + 1),
     }));
   }
 
-  private beside(from: Point, to: Point, edge: Edge): string | null {
+  private beside(from: Point, to: Point, path: Label): string | null {
     const middle = partWay(from, to, 0.5);
-    let leastM = edge.borrowsWithinM;
+    let leastM = path.borrowsWithinM;
     let street = null;
-    for (const {a, b, of} of this.segments.search({
+    for (const {a, b, label} of this.segments.search({
       minX: middle.x - leastM,
       minY: middle.y - leastM,
       maxX: middle.x + leastM,
@@ -81,11 +81,14 @@ export class StreetNames {
         ((to.x - from.x) * (b.x - a.x) + (to.y - from.y) * (b.y - a.y)) /
         (metresBetween(from, to) * metresBetween(a, b));
       // A path on the ground does not follow the viaduct above it.
-      if (Math.abs(cosine) >= PARALLEL && (edge.offGround || !of.offGround)) {
+      if (
+        Math.abs(cosine) >= PARALLEL &&
+        (path.offGround || !label.offGround)
+      ) {
         const metres = metresBetween(middle, nearestOnSegment(middle, a, b));
         if (metres < leastM) {
           leastM = metres;
-          street = of.street;
+          street = label.street;
         }
       }
     }

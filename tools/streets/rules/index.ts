@@ -1,6 +1,6 @@
 import {rideRates} from './ride';
 import {walkRates} from './walk';
 
-export {describeWay, lendsName} from './describe';
+export {labelOf, lendsName} from './label';
 
 export const RATES_FOR = {walk: walkRates, ride: rideRates};

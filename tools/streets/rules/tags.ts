@@ -82,7 +82,8 @@ export const isPath = oneOf(
   'bridleway',
 );
 
-/** Station passages and lobbies have doors, hours and turnstiles. */
+/** Subway passages and lobbies have doors, hours and turnstiles. */
 export function isIndoors(tags: Tags): boolean {
-  return isSet(tags.indoor) || /(^|;)-/.test(tags.level ?? '');
+  const isDeep = isSet(tags.tunnel) && Number(tags.layer) < -1;
+  return isSet(tags.indoor) || isDeep || /(^|;)-/.test(tags.level ?? '');
 }

@@ -5,6 +5,7 @@ import {
   isOpen,
   isPath,
   isRoad,
+  isTrunkRoad,
   oneOf,
   type Rates,
   type Tags,
@@ -28,11 +29,17 @@ export function walkRates(tags: Tags): Rates {
 }
 
 function isForMotorsAlone(tags: Tags): boolean {
-  const hasSidewalk = ['', ':both', ':left', ':right'].some(side =>
-    isOwnSidewalk(tags[`sidewalk${side}`]),
-  );
+  const {highway} = tags;
+  const sidewalks = [
+    tags.sidewalk ?? tags['sidewalk:both'],
+    tags['sidewalk:left'],
+    tags['sidewalk:right'],
+  ];
+  const isFast = isTrunkRoad(highway) || highway.startsWith('primary');
+  const needsSidewalk = tags.tunnel === 'yes' || highway === 'busway';
   return (
     tags.motorroad === 'yes' ||
-    (!hasSidewalk && (tags.tunnel === 'yes' || tags.highway === 'busway'))
+    (isFast && sidewalks[0] === 'no') ||
+    (needsSidewalk && !sidewalks.some(isOwnSidewalk))
   );
 }

@@ -1,8 +1,8 @@
 import type {Bounds} from '../../geo';
-import type {RouteStep, TravelMode} from '../router';
+import type {TravelMode} from '../router';
 
 /** Raise it whenever the builder's output changes, so that packs rebuild. */
-export const STREET_FORMAT_VERSION = 1;
+export const STREET_FORMAT_VERSION = 2;
 
 /** The side of a piece. Rides go farther, over a fifth as many edges. */
 export const PIECE_M: Record<TravelMode, number> = {walk: 1000, ride: 2000};
@@ -15,19 +15,6 @@ export interface StreetIndex {
   bounds: Bounds;
   /** For each grid cell, the networks in its piece. Empty if it has none. */
   networks: Record<TravelMode, number[][]>;
-}
-
-/** What many edges of a piece have in common. */
-export interface EdgeKind {
-  street: string | null;
-  way: RouteStep['way'] | 'crossing';
-  /** On a bridge or in a tunnel. */
-  offGround: boolean;
-  /** Cost as a percentage of length: 100 or more, or 0 for no passage. */
-  forward: number;
-  backward: number;
-  /** Two edges have a route between them just when they share a network. */
-  network: number;
 }
 
 /** The streets within one grid cell. Each string is a packed list of integers. */
@@ -47,7 +34,9 @@ export interface PieceFile {
   /** For each bend, metres east and north of the point before it on its edge. */
   bendX: string;
   bendY: string;
-  kinds: EdgeKind[];
+  /** The fields of each `EdgeKind`, with its street as a place in `streets`. */
+  kinds: string;
+  streets: (string | null)[];
 }
 
 export function pieceName(mode: TravelMode, cell: number): string {

@@ -1,5 +1,6 @@
-import {NODE_BITS, type EdgeKind, type PieceFile} from './format';
+import {NODE_BITS, type PieceFile} from './format';
 import {unpackIntegers} from './integers';
+import {unpackKinds, type EdgeKind} from './kinds';
 import type {Point} from './plane';
 
 /** Costs are whole numbers, which an interpreter adds much faster. */
@@ -47,7 +48,7 @@ export function decodePiece(cell: number, file: PieceFile): Piece {
 }
 
 function decodeEdges(file: PieceFile, x: Int32Array, y: Int32Array) {
-  const {kinds} = file;
+  const kinds = unpackKinds(file);
   const {ceil, sqrt} = Math;
   const tails = unpackIntegers(file.tails);
   const heads = unpackIntegers(file.heads);

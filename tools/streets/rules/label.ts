@@ -1,4 +1,4 @@
-import type {Edge} from '../edge';
+import type {Label} from '../edge';
 import {isRoad, isSet, oneOf, type Tags} from './tags';
 
 /** From the middle of a wide avenue to its sidewalk. */
@@ -9,13 +9,7 @@ const PATH_WITHIN_M = 20;
 const isCrossing = oneOf('crossing', 'traffic_island');
 const isDeck = oneOf('pier', 'boardwalk');
 
-type Description = Pick<
-  Edge,
-  'street' | 'way' | 'offGround' | 'borrowsWithinM'
->;
-
-/** What directions say of a way. */
-export function describeWay(tags: Tags): Description {
+export function labelOf(tags: Tags): Label {
   const isBridge = isSet(tags.bridge) && !isDeck(tags.bridge);
   const isTunnel = isSet(tags.tunnel) && tags.tunnel !== 'building_passage';
   const offGround = isBridge || isTunnel;
@@ -31,11 +25,11 @@ export function describeWay(tags: Tags): Description {
 }
 
 /** Whether the paths beside a way go by its name. */
-export function lendsName({highway}: Tags): boolean {
-  return isRoad(highway) || highway === 'pedestrian';
+export function lendsName({name, highway}: Tags): boolean {
+  return Boolean(name) && (isRoad(highway) || highway === 'pedestrian');
 }
 
-function wayOf(tags: Tags, isBridge: boolean): Edge['way'] {
+function wayOf(tags: Tags, isBridge: boolean): Label['way'] {
   const {highway} = tags;
   if (highway === 'steps') {
     return 'stairs';
