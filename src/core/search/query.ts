@@ -10,7 +10,7 @@ const JOINERS = ['&', 'and', 'at'];
 const LONGEST_PHRASE = 5;
 /** "lex and 63" finds Lexington, while "w 21" does not find Water St. */
 const SHORTEST_STEM = 3;
-const REST_OF_WORD = '[^ ]*';
+const REST_OF_WORD = '[^ &]*';
 
 interface Term extends Meaning {
   readonly typed: string;
@@ -18,6 +18,8 @@ interface Term extends Meaning {
 
 function toWords(query: string) {
   const text = fold(query)
+    .replace(/\n/g, ' ')
+    .replace(/&/g, ' & ')
     // An ordinal's ending, even half typed, completes its number.
     .replace(/(\d)(?:st?|nd?|rd?|th?)(?= |$|st|av)/g, '$1 ')
     .replace(/[a-z](?=\d)|\d(?=[a-z])/g, '$& ');
@@ -39,24 +41,28 @@ function toOpenTerm(typed: string, completions: string[]): Term {
   return {...term, pattern: Array.from(new Set(patterns)).join('|')};
 }
 
-function toTerms(words: string[], isOpen: boolean, isStrict: boolean): Term[] {
-  if (words.length === 0) {
-    return [];
+function toTerms(query: string, isStrict: boolean): Term[] {
+  const {words, isOpen} = toWords(query);
+  const terms: Term[] = [];
+  while (words.length > 0) {
+    const rest = words.join(' ');
+    // A lone first letter would otherwise stand for most numbered streets.
+    const isFirstLetter = terms.length === 0 && rest.length === 1;
+    const completions = isFirstLetter ? [] : patternsStartingWith(rest);
+    const isUnfinished =
+      words.length === 1
+        ? isOpen
+        : isStrict && completions.length > 0 && (isOpen || !meaningOf(rest));
+    if (isUnfinished) {
+      return [...terms, toOpenTerm(rest, completions)];
+    }
+    let length = LONGEST_PHRASE;
+    while (length > 1 && !meaningOf(words.slice(0, length).join(' '))) {
+      length--;
+    }
+    terms.push(toTerm(words.splice(0, length).join(' ')));
   }
-  const rest = words.join(' ');
-  const completions =
-    isOpen && rest.length > 1 ? patternsStartingWith(rest) : [];
-  if (isOpen && (words.length === 1 || (isStrict && completions.length > 0))) {
-    return [toOpenTerm(rest, completions)];
-  }
-  let length = LONGEST_PHRASE;
-  while (length > 1 && !meaningOf(words.slice(0, length).join(' '))) {
-    length--;
-  }
-  return [
-    toTerm(words.slice(0, length).join(' ')),
-    ...toTerms(words.slice(length), isOpen, isStrict),
-  ];
+  return terms;
 }
 
 /** "31 st" and "ave c" each name one street. */
@@ -72,8 +78,7 @@ function isOneStreet(first: Term, second: Term): boolean {
  * keeps a street's words together; a loose one takes them in any order.
  */
 export function readQuery(query: string, isStrict: boolean): RegExp[] {
-  const {words, isOpen} = toWords(query);
-  const terms = toTerms(words, isOpen, isStrict);
+  const terms = toTerms(query, isStrict);
   const isJoiner = ({typed}: Term, i: number) =>
     typed === '&' ||
     (i > 0 && JOINERS.includes(typed)) ||
@@ -83,8 +88,9 @@ export function readQuery(query: string, isStrict: boolean): RegExp[] {
   terms.forEach((term, i) => {
     if (!isJoiner(term, i)) {
       const isJoined = isStrict && i > 0 && isOneStreet(terms[i - 1], term);
-      patterns.push(`${isJoined ? patterns.pop() : ''} (?:${term.pattern})`);
+      const pattern = `(?:${term.pattern})`;
+      patterns.push(isJoined ? `${patterns.pop()} +${pattern}` : pattern);
     }
   });
-  return patterns.map(pattern => new RegExp(`${pattern} `));
+  return patterns.map(pattern => new RegExp(`[ &]${pattern}[ &]`));
 }

@@ -43,7 +43,7 @@ const SYNONYMS = [
 /** These hold in one direction only. */
 const ALIASES = [
   {typed: 'st', written: 'st|street|saint', kind: 'streetType'},
-  {typed: 'saint', written: 'saint|st(?= [a-z]{3})', kind: 'word'},
+  {typed: 'saint', written: 'saint|st(?= +[a-z]{3})', kind: 'word'},
   {typed: 'calle', written: 'calle|st|street', kind: 'word'},
   {
     typed:
@@ -91,8 +91,13 @@ export function meaningOf(phrase: string): Meaning | undefined {
 
 /** Patterns for whatever `start` may be the beginning of. */
 export function patternsStartingWith(start: string): string[] {
-  const patterns = phrases
+  return phrases
     .filter(phrase => phrase.startsWith(start))
-    .flatMap(phrase => meanings.get(phrase)?.pattern ?? []);
-  return Array.from(new Set(patterns));
+    .flatMap(phrase => {
+      const meaning = meanings.get(phrase);
+      // Otherwise "one" would stand for a hundred streets.
+      const isWordsAway =
+        meaning?.kind === 'number' && phrase.includes(' ', start.length);
+      return meaning && !isWordsAway ? meaning.pattern : [];
+    });
 }
