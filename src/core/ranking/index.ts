@@ -1,0 +1,2 @@
+export * from './listOrder';
+export * from './straightLines';

@@ -1,0 +1,13 @@
+export * from './arrival';
+export * from './backups';
+export {planTrip, type NoRideReason, type PlannedTrip} from './bikeNearby';
+export {newsOf, threatTo, type TargetNews, type Threat} from './changes';
+export * from './follow';
+export {
+  routeLeg,
+  totalOf,
+  type Leg,
+  type RoutePlan,
+  type TripMode,
+} from './plan';
+export * from './progress';
