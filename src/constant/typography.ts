@@ -19,3 +19,5 @@ export const typeScale = {
   caption: {fontFamily: fonts.regular, fontSize: 13, lineHeight: 19},
   tag: {fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 17},
 } as const;
+
+export const MAX_FONT_SCALE = 2;
