@@ -20,7 +20,8 @@ const layer = (files, folders, packages = []) => ({
         paths: [
           {
             name: 'lucide-react-native',
-            message: 'Import lucide-react-native/icons/NAME: all of it is 2 MB.',
+            message:
+              'Import lucide-react-native/icons/NAME: all of it is 2 MB.',
           },
         ],
         patterns: [

@@ -28,10 +28,13 @@ const UNTRANSPILED = [
 
 const shared = {
   transform: {...nativePreset.transform, '^.+\\.mjs$': 'babel-jest'},
-  transformIgnorePatterns: [
-    `node_modules/(?!(${UNTRANSPILED.join('|')})/)`,
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
+  roots: [
+    '<rootDir>/src',
+    '<rootDir>/tools',
+    '<rootDir>/dev',
+    '<rootDir>/test',
   ],
-  roots: ['<rootDir>/src', '<rootDir>/tools', '<rootDir>/dev', '<rootDir>/test'],
 };
 
 const phone = (platform, testMatch) => ({
@@ -47,6 +50,7 @@ const phone = (platform, testMatch) => ({
 });
 
 module.exports = {
+  globalSetup: '<rootDir>/test/support/jestGlobalSetup.js',
   testTimeout: 60_000,
   projects: [
     {

@@ -1,0 +1,103 @@
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {View} from 'react-native';
+import {layout} from '../../component/layout';
+import {useUserPoint, useWhereabouts} from '../../component/LocationProvider';
+import {CityMap, type MapHandle} from '../../component/map';
+import {MapButtons} from '../../component/MapButtons';
+import type {LatLon} from '../../core/geo';
+import type {Station} from '../../core/stations';
+import {useBoard} from '../../hooks/feed';
+import {useIsOnTrip} from '../../hooks/useIsOnTrip';
+import {useServices} from '../../hooks/useServices';
+import {SummaryCard} from './card/SummaryCard';
+import {MapTopBar} from './MapTopBar';
+import {StationSheet} from './sheet/StationSheet';
+import {useCardAnswer} from './useCardAnswer';
+import {useMapLayout} from './useMapLayout';
+import {useMarkers} from './useMarkers';
+import {useOpeningFrame} from './useOpeningFrame';
+import {useRequestedStation} from './useRequestedStation';
+
+const STREET_ZOOM = 15.5;
+
+export function MapScreen() {
+  const {city} = useServices();
+  const board = useBoard();
+  const point = useUserPoint();
+  const {setManualPoint} = useWhereabouts();
+  const isOnTrip = useIsOnTrip();
+  const map = useRef<MapHandle>(null);
+
+  const [centre, setCentre] = useState(city.centre);
+  const answer = useCardAnswer(centre);
+  const {opening, leaveCameraAlone} = useOpeningFrame(map, answer);
+
+  const [selected, setSelected] = useState<Station | null>(null);
+  const closeSheet = useCallback(() => setSelected(null), []);
+  function select(stationId: string) {
+    leaveCameraAlone();
+    setSelected(board?.byId.get(stationId) ?? null);
+  }
+  useRequestedStation(station => {
+    select(station.id);
+    map.current?.centreOn(station, STREET_ZOOM);
+  });
+
+  function setPoint(at: LatLon) {
+    leaveCameraAlone();
+    setManualPoint(at);
+  }
+
+  const markers = useMarkers(answer?.lead?.id, selected?.id);
+  const {height, insets, maxSheetHeight, measure} = useMapLayout(
+    selected !== null,
+  );
+  useEffect(() => {
+    if (selected) {
+      map.current?.reveal(selected);
+    }
+  }, [selected, insets]);
+
+  return (
+    <View style={layout.fill} onLayout={measure.screen}>
+      <CityMap
+        ref={map}
+        covered={isOnTrip}
+        opening={opening}
+        insets={insets}
+        {...markers}
+        rider={point}
+        onStationPress={select}
+        onPress={point ? closeSheet : setPoint}
+        onLongPress={setPoint}
+        onGrab={leaveCameraAlone}
+        onRest={point ? undefined : setCentre}
+      />
+      <MapTopBar isSheetOpen={selected !== null} onLayout={measure.topBar} />
+      {selected === null ? (
+        <>
+          <MapButtons
+            map={map}
+            insets={insets}
+            mapHeight={height}
+            onRecentre={() =>
+              map.current?.centreOn(point ?? city.centre, STREET_ZOOM)
+            }
+          />
+          <SummaryCard
+            answer={answer}
+            onSelect={select}
+            onLayout={measure.card}
+          />
+        </>
+      ) : (
+        <StationSheet
+          station={selected}
+          maxHeight={maxSheetHeight}
+          onContentLayout={measure.sheetContent}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+}

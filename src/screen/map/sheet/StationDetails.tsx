@@ -1,0 +1,99 @@
+import {useCallback} from 'react';
+import {AppText} from '../../../component/AppText';
+import {useText} from '../../../component/LanguageProvider';
+import {Note} from '../../../component/Note';
+import {OutlookNote} from '../../../component/OutlookNote';
+import {
+  walkSeconds,
+  wholeMinutes,
+  type LatLon,
+  type Stretch,
+} from '../../../core/geo';
+import type {Streets} from '../../../core/routing';
+import type {LiveStation} from '../../../core/stations';
+import {useFeedHealth} from '../../../hooks/feed';
+import {useCutOffText} from '../../../hooks/useCutOffText';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
+import {useNow} from '../../../hooks/useNow';
+import {useStreetAnswer} from '../../../hooks/useStreetAnswer';
+import {useWalk} from '../../../hooks/useWalk';
+import {useWalkText} from '../../../hooks/useWalkText';
+import {formatAge, joinFacts} from '../../../localization';
+import {useSetting} from '../../../redux';
+import {AssistTip} from './AssistTip';
+import {Counts} from './Counts';
+import {SheetActions} from './SheetActions';
+
+interface StationDetailsProps {
+  station: LiveStation;
+  onLeave: () => void;
+}
+
+const REPORT_TICK_MS = 10_000;
+
+export function StationDetails({station, onLeave}: StationDetailsProps) {
+  const text = useText().station;
+  const [isMember] = useSetting('isMember');
+  const [longWalkMin] = useSetting('longWalkMin');
+  const isShort = useIsShortScreen();
+  const walk = useWalk(station);
+  const reach = useStreetAnswer(
+    useCallback(
+      (streets: Streets, from: LatLon, signal: AbortSignal) =>
+        streets.survey(from, [station], signal),
+      [station],
+    ),
+  )?.[0];
+  const cutOffText = useCutOffText(reach);
+
+  const hasNoWalk = reach?.cutOff && reach.walkM === null;
+  const longestS = Math.max(
+    walk?.durationS ?? 0,
+    walkSeconds(reach?.walkM ?? 0),
+  );
+  const actions = (
+    <SheetActions
+      station={station}
+      offersRide={!hasNoWalk && wholeMinutes(longestS) > longWalkMin}
+      onLeave={onLeave}
+    />
+  );
+
+  return (
+    <>
+      <Facts station={station} walk={cutOffText ? null : walk} />
+      <Counts station={station} />
+      {cutOffText && <Note glyph="alert">{cutOffText}</Note>}
+      {!station.isRenting && <Note glyph="alert">{text.notRenting}</Note>}
+      {!isMember && station.category === 'free' && (
+        <Note glyph="info">{text.membershipNote}</Note>
+      )}
+      {/* Where the sheet must scroll, its buttons come before the advice. */}
+      {isShort && actions}
+      {!station.isReturning && <Note glyph="info">{text.notReturning}</Note>}
+      <OutlookNote
+        station={station}
+        secondsAway={walk && !cutOffText ? walk.durationS : null}
+      />
+      <AssistTip isFree={station.category === 'free'} />
+      {!isShort && actions}
+    </>
+  );
+}
+
+function Facts({station, walk}: {station: LiveStation; walk: Stretch | null}) {
+  const text = useText().station;
+  const {clockOffsetMs} = useFeedHealth();
+  const now = useNow(REPORT_TICK_MS);
+  const reported =
+    station.lastReported === null
+      ? text.neverReported
+      : text.reported(
+          formatAge(now - clockOffsetMs - station.lastReported * 1000),
+        );
+  return (
+    <AppText variant="caption" tone="muted">
+      {joinFacts(useWalkText(walk), reported)}
+    </AppText>
+  );
+}

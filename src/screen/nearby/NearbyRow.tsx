@@ -1,0 +1,68 @@
+import {memo} from 'react';
+import {Keyboard} from 'react-native';
+import {AppText} from '../../component/AppText';
+import {Card} from '../../component/Card';
+import {useText} from '../../component/LanguageProvider';
+import {OutlookNote} from '../../component/OutlookNote';
+import {StationSummary} from '../../component/StationSummary';
+import {Touchable} from '../../component/Touchable';
+import {straightWalk, type LatLon} from '../../core/geo';
+import type {Reach} from '../../core/routing';
+import type {LiveStation} from '../../core/stations';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useCutOffText} from '../../hooks/useCutOffText';
+import {useDistanceText} from '../../hooks/useDistanceText';
+import {formatDuration, joinFacts} from '../../localization';
+
+interface NearbyRowProps {
+  station: LiveStation;
+  label: string | undefined;
+  neighbourhood: string | null | undefined;
+  origin: LatLon | null;
+  /** Missing far down the list, where a row gives its distance and claims no walk. */
+  reach: Reach<unknown> | undefined;
+}
+
+export const NearbyRow = memo(
+  ({station, label, neighbourhood, origin, reach}: NearbyRowProps) => {
+    const text = useText().station;
+    const {showOnMap} = useAppNavigation();
+    const distanceText = useDistanceText();
+    const cutOffText = useCutOffText(reach);
+    const line = origin && straightWalk(origin, station);
+    const walkS = line && reach && !reach.cutOff ? line.durationS : null;
+    const howFar =
+      walkS === null
+        ? line && distanceText(line.distanceM)
+        : text.walk(formatDuration(walkS));
+
+    function open() {
+      Keyboard.dismiss();
+      showOnMap(station.id);
+    }
+
+    return (
+      <Touchable testID="nearby-row" onPress={open}>
+        <Card>
+          <StationSummary title={station.name} station={station}>
+            <AppText variant="caption" tone="muted">
+              {joinFacts(
+                label !== station.name && label,
+                howFar,
+                text.classic(station.classic),
+                neighbourhood,
+              )}
+            </AppText>
+            {cutOffText ? (
+              <AppText variant="caption" tone="danger">
+                {cutOffText}
+              </AppText>
+            ) : (
+              <OutlookNote compact station={station} secondsAway={walkS} />
+            )}
+          </StationSummary>
+        </Card>
+      </Touchable>
+    );
+  },
+);

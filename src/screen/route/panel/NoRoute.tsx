@@ -1,0 +1,54 @@
+import {Banner} from '../../../component/Banner';
+import {Button} from '../../../component/Button';
+import {useText} from '../../../component/LanguageProvider';
+import {useUserPoint} from '../../../component/LocationProvider';
+import {Waiting} from '../../../component/Waiting';
+import {straightWalk} from '../../../core/geo';
+import type {Station} from '../../../core/stations';
+import {useDistanceText} from '../../../hooks/useDistanceText';
+import {useLinkFailureToast} from '../../../hooks/useLinkFailureToast';
+import {useServices} from '../../../hooks/useServices';
+import {formatDuration, joinFacts} from '../../../localization';
+import type {PlanFailure} from '../usePlannedTrip';
+import {PanelHeading} from './PanelHeading';
+
+interface NoRouteProps {
+  target: Station;
+  /** Null while the route is still being found. */
+  failure: PlanFailure | null;
+  onRetry: () => void;
+}
+
+export function NoRoute({target, failure, onRetry}: NoRouteProps) {
+  const text = useText();
+  const {links} = useServices();
+  const point = useUserPoint();
+  const distanceText = useDistanceText();
+  const reportFailure = useLinkFailureToast();
+  const estimate = point && straightWalk(point, target);
+
+  return (
+    <>
+      <PanelHeading
+        title={estimate ? formatDuration(estimate.durationS) : target.name}>
+        {estimate &&
+          joinFacts(text.route.estimate, distanceText(estimate.distanceM))}
+      </PanelHeading>
+      {failure ? (
+        <>
+          <Banner glyph="alert" message={text.route.failure[failure]} />
+          <Button
+            glyph="map"
+            label={text.route.openMaps}
+            onPress={() => links.openMaps(target).catch(reportFailure)}
+          />
+          {(failure === 'connection' || failure === 'damaged') && (
+            <Button kind="plain" label={text.common.retry} onPress={onRetry} />
+          )}
+        </>
+      ) : (
+        <Waiting message={text.route.planning} />
+      )}
+    </>
+  );
+}

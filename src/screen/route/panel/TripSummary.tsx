@@ -1,0 +1,77 @@
+import {View} from 'react-native';
+import {FeedAge} from '../../../component/FeedAge';
+import {useText} from '../../../component/LanguageProvider';
+import {layout} from '../../../component/layout';
+import {LinkButton} from '../../../component/LinkButton';
+import {Note} from '../../../component/Note';
+import {OutlookNote} from '../../../component/OutlookNote';
+import {remainderOf, type NoRideReason, type Trip} from '../../../core/trip';
+import {useBoard} from '../../../hooks/feed';
+import {useDistanceText} from '../../../hooks/useDistanceText';
+import {useNow} from '../../../hooks/useNow';
+import {useServices} from '../../../hooks/useServices';
+import {formatClock, formatDuration, joinFacts} from '../../../localization';
+import {useSetting} from '../../../redux';
+import type {Stretch} from '../../../core/geo';
+import {LegRow} from './LegRow';
+import {PanelHeading} from './PanelHeading';
+
+interface TripSummaryProps {
+  trip: Trip;
+  noRide: NoRideReason | undefined;
+  onFinishLeg: () => void;
+}
+
+const CLOCK_TICK_MS = 15_000;
+
+export function TripSummary({trip, noRide, onFinishLeg}: TripSummaryProps) {
+  const text = useText().route;
+  const [isMember] = useSetting('isMember');
+  const target = useBoard()?.byId.get(trip.target.id);
+  const remainder = remainderOf(trip);
+  const hasRideAhead = trip.legs
+    .slice(trip.legIndex)
+    .some(({kind}) => kind === 'ride');
+
+  return (
+    <>
+      <PanelHeading title={formatDuration(remainder.durationS)}>
+        <DistanceAndClock {...remainder} />
+      </PanelHeading>
+      {noRide && <Note glyph="info">{text.noRide[noRide]}</Note>}
+      {hasRideAhead && !isMember && <Note glyph="info">{text.classicFee}</Note>}
+      {trip.legs.map((_, index) => (
+        <LegRow key={index} trip={trip} index={index} />
+      ))}
+      {target && (
+        <OutlookNote station={target} secondsAway={remainder.durationS} />
+      )}
+      {hasRideAhead && trip.target.category === 'free' && (
+        <Note glyph="info" tone="muted">
+          {text.dockFirst}
+        </Note>
+      )}
+      <View style={layout.wrappingRow}>
+        <FeedAge />
+        <LinkButton
+          label={text.finishLeg[trip.legs[trip.legIndex].stop]}
+          tone="text"
+          onPress={onFinishLeg}
+        />
+      </View>
+    </>
+  );
+}
+
+function DistanceAndClock({distanceM, durationS}: Stretch) {
+  const text = useText();
+  const {locale} = useServices();
+  const distanceText = useDistanceText();
+  const arrival = useNow(CLOCK_TICK_MS) + durationS * 1000;
+  return joinFacts(
+    distanceText(distanceM),
+    text.route.arrive(
+      formatClock(arrival, text.localeTag, locale.uses24HourClock()),
+    ),
+  );
+}
