@@ -20,7 +20,12 @@ export const mapStyles: Record<ThemeName, MapStyle> = {
     avenue: '#363F83',
     highway: '#3F488D',
     bikePath: '#4A5399',
-    labels: {street: '#CDD0E6', water: '#B7D4FA', place: '#D9DBEE'},
+    labels: {
+      street: '#CCCFE6',
+      park: '#B9D6DE',
+      water: '#B7D4FA',
+      place: '#CCCFE6',
+    },
   },
   light: {
     land: '#E9EBF4',
@@ -35,7 +40,12 @@ export const mapStyles: Record<ThemeName, MapStyle> = {
     avenue: '#FFFFFF',
     highway: '#CDD1E8',
     bikePath: '#AEB6E6',
-    labels: {street: '#41466C', water: '#1D467F', place: '#2C2F5B'},
+    labels: {
+      street: '#41466C',
+      park: '#294A52',
+      water: '#1D467F',
+      place: '#2C2F5B',
+    },
   },
 };
 
@@ -45,11 +55,11 @@ export const mapStyles: Record<ThemeName, MapStyle> = {
  */
 export const mapLineWidths: Partial<Record<MapLayer, readonly number[]>> = {
   jetty: [0.4, 0.4, 0.6, 1, 1.6, 2.6, 4.5, 8],
-  runway: [1.5, 2.5, 4, 7, 12, 22, 40, 70],
+  runway: [1.2, 2, 3.2, 5, 8, 16, 32, 64],
   path: [0.4, 0.4, 0.5, 0.7, 1, 1.5, 2.4, 4],
   lane: [0.3, 0.3, 0.5, 0.9, 1.6, 3, 5.5, 10],
   street: [0.3, 0.45, 0.9, 1.8, 3.4, 6.5, 13, 22],
-  avenue: [0.6, 1, 1.8, 3.2, 5.6, 10, 18, 30],
+  avenue: [0.5, 0.9, 1.8, 3.2, 5.6, 10, 18, 30],
   highway: [1.1, 1.6, 2.4, 3.8, 6.2, 11, 19, 32],
   bikePath: [0.4, 0.5, 0.7, 1, 1.4, 2, 3, 4.5],
 };

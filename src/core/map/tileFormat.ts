@@ -1,5 +1,5 @@
 /** Raise it whenever the builder's output changes, so that packs are rebuilt. */
-export const TILE_FORMAT_VERSION = 1;
+export const TILE_FORMAT_VERSION = 2;
 
 export const MIN_ZOOM = 11;
 export const MAX_ZOOM = 18;
@@ -7,10 +7,15 @@ export const MAX_ZOOM = 18;
 export const DETAIL_ZOOM = 15;
 /** Points a side at a whole zoom. */
 export const TILE_SIZE = 256;
-/** Units a side of a stored tile. */
-export const TILE_EXTENT = 2048;
-/** Cells a side of a stored tile. At DETAIL_ZOOM each is one MAX_ZOOM tile. */
-export const TILE_CELLS = 2 ** (MAX_ZOOM - DETAIL_ZOOM);
+/** A tile also serves the half zoom below its own. Labels are spaced for that. */
+export const SMALLEST_TILE_SIZE = 181;
+/** Cells a side of a stored tile. A deeper tile takes only its cells' paths. */
+export const TILE_CELLS = 4;
+
+/** Units a side of a stored tile. The last zoom is magnified, so it has more. */
+export function tileExtent(z: number): number {
+  return z < DETAIL_ZOOM ? 640 : 2048;
+}
 
 export interface TileId {
   z: number;
@@ -48,20 +53,26 @@ export const MAP_LAYERS = [
 
 export type MapLayer = (typeof MAP_LAYERS)[number];
 
-/** Labels are placed for this type, in points, so it is part of the format. */
+/** Poppins Regular, in points. Labels are placed for it, so it is part of the format. */
 export const LABEL_TYPE = {
-  street: {weight: 'regular', fontSize: 10.5, letterSpacing: 0},
-  water: {weight: 'regular', fontSize: 11, letterSpacing: 0.8},
-  place: {weight: 'medium', fontSize: 10, letterSpacing: 1.3},
+  street: {fontSize: 10.5, letterSpacing: 0},
+  park: {fontSize: 10.5, letterSpacing: 0},
+  water: {fontSize: 11, letterSpacing: 0.8},
+  place: {fontSize: 10.5, letterSpacing: 1.3},
 } as const;
+
+/** In ems. */
+export const LABEL_LINE_HEIGHT = 1.25;
 
 export type LabelKind = keyof typeof LABEL_TYPE;
 
-/** Name index, x, y, degrees clockwise, and packed cells. */
+/** Name index, x, y, degrees clockwise, and the packed range of tiles touched. */
 export const LABEL_FIELDS = 5;
+/** In that range, the tile under the label's centre is this column and row. */
+export const LABEL_HOME = 3;
 
 export interface StoredTile {
-  /** SVG path text, keyed by the packed cells that it touches. */
+  /** SVG path text, keyed by the packed range of cells that it touches. */
   paths: Partial<Record<MapLayer, Record<number, string>>>;
   names: string[];
   /** For each zoom that the tile serves, LABEL_FIELDS numbers a label. */
@@ -79,12 +90,12 @@ export function isInRange(x: number, y: number, range: GridRange): boolean {
   );
 }
 
-/** A range of a tile's cells as one number, three bits an edge. */
-export function packCells({minX, minY, maxX, maxY}: GridRange): number {
+/** A range within 0 to 7 as one number, three bits an edge. */
+export function packRange({minX, minY, maxX, maxY}: GridRange): number {
   return (minX << 9) | (minY << 6) | (maxX << 3) | maxY;
 }
 
-export function cellsTouch(packed: number, range: GridRange): boolean {
+export function packedRangeTouches(packed: number, range: GridRange): boolean {
   return (
     packed >> 9 <= range.maxX &&
     ((packed >> 6) & 7) <= range.maxY &&

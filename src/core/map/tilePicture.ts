@@ -1,11 +1,12 @@
 import {
-  cellsTouch,
+  packedRangeTouches,
   DETAIL_ZOOM,
   LABEL_FIELDS,
+  LABEL_HOME,
   LABEL_TYPE,
   MAP_LAYERS,
   TILE_CELLS,
-  TILE_EXTENT,
+  tileExtent,
   type GridRange,
   type LabelKind,
   type MapLayer,
@@ -13,7 +14,7 @@ import {
   type TileId,
 } from './tileFormat';
 
-/** One line of text, centred on its point. */
+/** One or two lines of text, centred on a point. */
 export interface TileLabel {
   text: string;
   x: number;
@@ -31,7 +32,6 @@ export interface TilePicture {
   labelGroups: {kind: LabelKind; labels: TileLabel[]}[];
 }
 
-const CELL_UNITS = TILE_EXTENT / TILE_CELLS;
 const LABEL_KINDS = Object.keys(LABEL_TYPE) as LabelKind[];
 // Android's path parser throws on the UI thread, where nothing can catch it.
 const SUBPATH = /M-?\d+[ -]\d+l-?\d+[ -]\d+(?:[ -]\d+[ -]\d+)*z?/g;
@@ -44,20 +44,27 @@ export function storedTileOf({z, x, y}: TileId): TileId {
 /** Keeps only what touches tile `id`. Throws if the stored tile is damaged. */
 export function cutPicture(id: TileId, tile: StoredTile): TilePicture {
   const across = 2 ** (id.z - storedTileOf(id).z);
+  const column = id.x % across;
+  const row = id.y % across;
+  const side = tileExtent(id.z) / across;
+  const view = {x: column * side, y: row * side, side};
   const span = TILE_CELLS / across;
-  const minX = (id.x % across) * span;
-  const minY = (id.y % across) * span;
-  const cells = {minX, minY, maxX: minX + span - 1, maxY: minY + span - 1};
+  const cells = {
+    minX: Math.floor(column * span),
+    minY: Math.floor(row * span),
+    maxX: Math.ceil((column + 1) * span) - 1,
+    maxY: Math.ceil((row + 1) * span) - 1,
+  };
   return {
     z: id.z,
-    view: {x: minX * CELL_UNITS, y: minY * CELL_UNITS, side: span * CELL_UNITS},
+    view,
     paths: MAP_LAYERS.map(layer => ({
       layer,
       d: pathWithin(cells, tile.paths[layer] ?? {}),
     })).filter(({d}) => d !== ''),
     labelGroups: LABEL_KINDS.map(kind => ({
       kind,
-      labels: labelsWithin(cells, tile.labels[id.z]?.[kind] ?? [], tile.names),
+      labels: labelsWithin(view, tile.labels[id.z]?.[kind] ?? [], tile.names),
     })).filter(({labels}) => labels.length > 0),
   };
 }
@@ -65,7 +72,7 @@ export function cutPicture(id: TileId, tile: StoredTile): TilePicture {
 function pathWithin(cells: GridRange, pieces: Record<number, string>): string {
   let d = '';
   for (const packed in pieces) {
-    if (cellsTouch(Number(packed), cells)) {
+    if (packedRangeTouches(Number(packed), cells)) {
       d += pieces[packed];
     }
   }
@@ -76,18 +83,24 @@ function pathWithin(cells: GridRange, pieces: Record<number, string>): string {
 }
 
 function labelsWithin(
-  cells: GridRange,
+  view: TilePicture['view'],
   fields: number[],
   names: string[],
 ): TileLabel[] {
   const labels: TileLabel[] = [];
   for (let i = 0; i < fields.length; i += LABEL_FIELDS) {
-    if (cellsTouch(fields[i + LABEL_FIELDS - 1], cells)) {
-      const [name, x, y, angle] = fields.slice(i, i + LABEL_FIELDS);
-      const text = names[name];
-      if (typeof text !== 'string' || ![x, y, angle].every(Number.isFinite)) {
-        throw new Error('A label is malformed.');
-      }
+    const text = names[fields[i]];
+    const x = fields[i + 1];
+    const y = fields[i + 2];
+    const angle = fields[i + 3];
+    if (typeof text !== 'string' || !Number.isFinite(x + y + angle)) {
+      throw new Error('A label is malformed.');
+    }
+    const minX = LABEL_HOME - Math.floor((x - view.x) / view.side);
+    const minY = LABEL_HOME - Math.floor((y - view.y) / view.side);
+    if (
+      packedRangeTouches(fields[i + 4], {minX, minY, maxX: minX, maxY: minY})
+    ) {
       labels.push({text, x, y, angle});
     }
   }

@@ -1,35 +1,38 @@
 import {memo} from 'react';
-import Svg, {G, Path, Rect, Text} from 'react-native-svg';
-import {fonts} from '../../../constant';
+import Svg, {G, Path, Rect} from 'react-native-svg';
 import {mapLineWidths, mapStyles} from '../../../constant/mapStyle';
-import {LABEL_TYPE, TILE_SIZE, type TilePicture} from '../../../core/map';
+import {TILE_SIZE, type TilePicture} from '../../../core/map';
 import {useThemeName} from '../../ThemeProvider';
+import {TileLabels} from './TileLabels';
 import {widthAtZoom} from './widthAtZoom';
 
 interface MapTileProps {
   picture: TilePicture;
-  /** Points a side: TILE_SIZE at the picture's own zoom, and up to twice that. */
+  /** Points a side: TILE_SIZE at its own zoom, and SMALLEST_TILE_SIZE at least. */
   size: number;
+  /** The only part to draw, in points from the tile's corner. */
+  crop?: {x: number; y: number; width: number; height: number};
 }
 
-/** Half of Poppins' capital height, in ems: it centres a line on its point. */
-const BASELINE_DROP = 0.35;
-
-export const MapTile = memo(function MapTileView({picture, size}: MapTileProps) {
+export const MapTile = memo(function MapTileView({
+  picture,
+  size,
+  crop = {x: 0, y: 0, width: size, height: size},
+}: MapTileProps) {
   const style = mapStyles[useThemeName()];
   const {view} = picture;
   const scale = size / view.side;
   const zoom = picture.z + Math.log2(size / TILE_SIZE);
-  const left = -view.x * scale;
-  const top = -view.y * scale;
 
-  // Only the paths are scaled. Phones lay text out at its nominal size, so a
-  // tiny font under a scaled viewBox would come out badly spaced.
   return (
-    <Svg width={size} height={size}>
+    <Svg
+      width={crop.width}
+      height={crop.height}
+      viewBox={`${crop.x} ${crop.y} ${crop.width} ${crop.height}`}
+      preserveAspectRatio="none">
       <Rect width={size} height={size} fill={style.land} />
       <G
-        transform={`matrix(${scale} 0 0 ${scale} ${left} ${top})`}
+        transform={[scale, 0, 0, scale, -view.x * scale, -view.y * scale]}
         strokeLinecap="round"
         strokeLinejoin="round">
         {picture.paths.map(({layer, d}) => {
@@ -47,27 +50,16 @@ export const MapTile = memo(function MapTileView({picture, size}: MapTileProps) 
           );
         })}
       </G>
-      {picture.labelGroups.map(({kind, labels}) => {
-        const {weight, fontSize, letterSpacing} = LABEL_TYPE[kind];
-        return (
-          <G
-            key={kind}
-            fill={style.labels[kind]}
-            fontFamily={fonts[weight]}
-            fontSize={fontSize}
-            letterSpacing={letterSpacing}
-            textAnchor="middle">
-            {labels.map(({text, x, y, angle}, i) => (
-              <Text
-                key={i}
-                y={fontSize * BASELINE_DROP}
-                transform={`translate(${left + x * scale} ${top + y * scale}) rotate(${angle})`}>
-                {text}
-              </Text>
-            ))}
-          </G>
-        );
-      })}
+      {picture.labelGroups.map(({kind, labels}) => (
+        <TileLabels
+          key={kind}
+          kind={kind}
+          labels={labels}
+          color={style.labels[kind]}
+          corner={view}
+          scale={scale}
+        />
+      ))}
     </Svg>
   );
 });

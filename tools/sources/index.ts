@@ -1,0 +1,2 @@
+export {openLocalArchive, openRemoteArchive} from './archive';
+export {readDownload} from './download';

@@ -1,0 +1,72 @@
+import type {Bounds} from '../../src/core/geo';
+import {
+  DETAIL_ZOOM,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  NEIGHBOURHOODS_FILE,
+  project,
+  type GridRange,
+  type TileIndex,
+} from '../../src/core/map';
+import type {Basemap} from './basemap';
+import {drawShapes} from './drawShapes';
+import {boxAround, squaresUnder} from './geometry';
+import {Ground} from './ground';
+import {createLabeller} from './labels';
+import {buildNeighbourhoodGrid} from './neighbourhoodGrid';
+import {readScene} from './scene';
+import {TileSheet} from './tileSheet';
+
+/** The last basemap zoom that is read, and the first that names every street. */
+export const LAST_BASEMAP_ZOOM = DETAIL_ZOOM - 1;
+
+/** With a tile to spare all round, since the screen reaches past the bounds. */
+function tilesCovering(
+  {west, south, east, north}: Bounds,
+  z: number,
+): GridRange {
+  const corners = [
+    project({lat: north, lon: west}),
+    project({lat: south, lon: east}),
+  ];
+  return squaresUnder(boxAround(corners, 2 ** -z), 2 ** -z);
+}
+
+export async function buildTiles(
+  basemap: Basemap,
+  bounds: Bounds,
+  write: (name: string, json: unknown) => void,
+  report: (step: string) => void,
+): Promise<TileIndex> {
+  const read = (z: number) =>
+    readScene(basemap, z, tilesCovering(bounds, z), (done, total) =>
+      report(`reading zoom ${z}, ${done} of ${total}`),
+    );
+  const detail = await read(LAST_BASEMAP_ZOOM);
+  if (detail.lines.length === 0) {
+    throw new Error(
+      "it has no streets in the Protomaps schema within the city's bounds.",
+    );
+  }
+  const ground = new Ground(detail);
+  const labelsAt = createLabeller(detail, ground);
+  const index: TileIndex = {ranges: {}};
+
+  for (let z = MIN_ZOOM; z <= DETAIL_ZOOM; z++) {
+    const scene = z < detail.z ? await read(z) : detail;
+    index.ranges[z] = tilesCovering(bounds, z);
+    const sheet = new TileSheet(z, index.ranges[z]);
+    report(`drawing zoom ${z}`);
+    drawShapes(scene, sheet);
+    for (let zoom = z; zoom <= (z === DETAIL_ZOOM ? MAX_ZOOM : z); zoom++) {
+      report(`labelling zoom ${zoom}`);
+      labelsAt(zoom, tilesCovering(bounds, zoom)).forEach(label =>
+        sheet.addLabel(zoom, label),
+      );
+    }
+    sheet.files.forEach((block, name) => write(name, block));
+  }
+  report('naming neighbourhoods');
+  write(NEIGHBOURHOODS_FILE, buildNeighbourhoodGrid(detail, ground));
+  return index;
+}

@@ -1,0 +1,3 @@
+export * from './basemap';
+export * from './buildTiles';
+export {BASEMAP_LAYERS} from './schema';

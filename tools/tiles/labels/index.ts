@@ -1,0 +1,2 @@
+export {tilesUnder, type Label} from './labelBoard';
+export {createLabeller} from './placeLabels';

@@ -1,0 +1,132 @@
+import RBush from 'rbush';
+import {SMALLEST_TILE_SIZE, type GridRange} from '../../../src/core/map';
+import {BASEMAP_EXTENT} from '../basemap';
+import {lengthOf, scaled} from '../geometry';
+import type {Ground} from '../ground';
+import type {Scene} from '../scene';
+import {SPOT_KINDS} from '../schema';
+import {abbreviate} from './abbreviate';
+import {cornersOf, LabelBoard, tilesUnder, type Label} from './labelBoard';
+import {measure, measureWrapped} from './measure';
+import {
+  GROUNDS,
+  SPOT_RULES,
+  spotSpacing,
+  UNHELPFUL_NAME,
+  WAY_RULES,
+  WAY_SPACING,
+  WIDEST_LINE,
+} from './rules';
+import {
+  namedWays,
+  slotsAlong,
+  stretchesOf,
+  type Stretch,
+  type Way,
+} from './stretches';
+
+function spotLabels(
+  {spots}: Scene,
+  zoom: number,
+  pointsPerUnit: number,
+): Label[] {
+  return spots
+    .filter(
+      ({kind}) => zoom >= SPOT_RULES[kind].from && zoom <= SPOT_RULES[kind].to,
+    )
+    .sort(
+      (a, b) =>
+        SPOT_KINDS.indexOf(a.kind) - SPOT_KINDS.indexOf(b.kind) ||
+        b.renown - a.renown,
+    )
+    .map(spot => {
+      const {kind} = SPOT_RULES[spot.kind];
+      const text = kind === 'place' ? spot.name.toUpperCase() : spot.name;
+      return {
+        ...measureWrapped(kind, text, WIDEST_LINE),
+        ...scaled(spot, pointsPerUnit),
+        angle: 0,
+      };
+    });
+}
+
+function isInOneTile(label: Label): boolean {
+  const {minX, minY, maxX, maxY} = tilesUnder(label);
+  return minX === maxX && minY === maxY;
+}
+
+function* wayLabels(
+  ways: Way[],
+  zoom: number,
+  pointsPerUnit: number,
+): Generator<Label> {
+  const shown = WAY_RULES.filter(({from}) => zoom >= from)
+    .flatMap(({layer}) => ways.filter(way => way.layer === layer))
+    .map(way => ({...way, stretches: stretchesOf(way, pointsPerUnit)}));
+  const streets = new RBush<Stretch>().load(
+    shown.flatMap(({stretches}) => stretches),
+  );
+  for (const {layer, name, stretches} of shown) {
+    const {kind, text, width, height} =
+      layer === 'water'
+        ? measure('water', name)
+        : measure('street', abbreviate(name));
+    yield* stretches
+      .flatMap(stretch => slotsAlong(stretch, width, streets))
+      .map(({x, y, angle, isMidBlock}) => {
+        const label = {kind, text, width, height, x, y, angle};
+        // A label across an edge costs a node in each tile.
+        return {
+          label,
+          merit: 2 * Number(isMidBlock) + Number(isInOneTile(label)),
+        };
+      })
+      .sort((a, b) => b.merit - a.merit)
+      .map(({label}) => label);
+  }
+}
+
+/** Gives the labels of any zoom that the scene serves. */
+export function createLabeller(
+  scene: Scene,
+  ground: Ground,
+): (zoom: number, tiles: GridRange) => Label[] {
+  const ways = namedWays(
+    scene.lines.filter(({name}) => !UNHELPFUL_NAME.test(name)),
+  )
+    .map(way => ({
+      ...way,
+      length: way.lines.reduce((sum, line) => sum + lengthOf(line), 0),
+    }))
+    .sort((a, b) => b.length - a.length);
+
+  return (zoom, tiles) => {
+    const pointsPerUnit =
+      (SMALLEST_TILE_SIZE / BASEMAP_EXTENT) * 2 ** (zoom - scene.z);
+    const board = new LabelBoard(tiles);
+    const fitsItsGround = (label: Label) => {
+      const covers = GROUNDS[label.kind];
+      return (
+        !covers ||
+        [label, ...cornersOf(label, 0)].every(point =>
+          covers.includes(
+            ground.cover[
+              ground.cellUnder(point, SMALLEST_TILE_SIZE * 2 ** zoom)
+            ],
+          ),
+        )
+      );
+    };
+    for (const label of spotLabels(scene, zoom, pointsPerUnit).filter(
+      fitsItsGround,
+    )) {
+      board.offer(label, spotSpacing(zoom));
+    }
+    for (const label of wayLabels(ways, zoom, pointsPerUnit)) {
+      if (fitsItsGround(label)) {
+        board.offer(label, WAY_SPACING[zoom]);
+      }
+    }
+    return board.labels;
+  };
+}
