@@ -40,7 +40,7 @@ export const footbridge = {y: -2000, name: 'Bell Footbridge'};
 
 export interface Neighbourhood {
   name: string;
-  bank: keyof typeof banks;
+  bank: 'west' | 'east';
   centre: Point;
   /** How far its grid of streets is turned, in degrees. */
   turn: number;

@@ -1,12 +1,12 @@
-import {mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
+import type {FullConfig} from '@playwright/test';
+import {rm} from 'node:fs/promises';
 import path from 'node:path';
 import {buildPreview} from '../../../dev/server';
 import {ensurePacks} from '../../support/ensurePacks';
 
-export default async function globalSetup() {
+export default async function globalSetup({projects}: FullConfig) {
+  const folder = path.join(projects[0].outputDir, 'build');
   await ensurePacks();
-  const folder = await mkdtemp(path.join(tmpdir(), 'dockluck-'));
   await buildPreview(folder);
   process.env.PREVIEW_BUILD = folder;
   return () => rm(folder, {recursive: true});
