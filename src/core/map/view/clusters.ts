@@ -6,17 +6,18 @@ import type {ClusterMarker, Marker} from './marker';
 
 type Tally = Pick<ClusterMarker, 'id' | 'free'>;
 
-const CLUSTER_RADIUS_POINTS = 48;
+const CLUSTER_RADIUS_POINTS = 46;
 
 /** The whole city at one zoom, so that clusters hold still while it is panned. */
 export function clusterAt(
   zoom: number,
   stations: readonly LiveStation[],
 ): Marker[] {
+  const level = Math.floor(zoom);
   return new Supercluster<LiveStation, Tally>({
-    minZoom: zoom,
-    maxZoom: zoom,
-    extent: TILE_SIZE,
+    minZoom: level,
+    maxZoom: level,
+    extent: TILE_SIZE * 2 ** (zoom - level),
     radius: CLUSTER_RADIUS_POINTS,
     map: ({id, category}) => ({id, free: category === 'free' ? 1 : 0}),
     reduce: (tally, {free}) => {
@@ -30,7 +31,7 @@ export function clusterAt(
         geometry: {type: 'Point', coordinates: [station.lon, station.lat]},
       })),
     )
-    .getClusters([-180, -90, 180, 90], zoom)
+    .getClusters([-180, -90, 180, 90], level)
     .map(({properties, geometry}): Marker => {
       const {x, y} = project({
         lon: geometry.coordinates[0],

@@ -79,7 +79,8 @@ export function createMarkerSource(
   return {
     markersAround(camera, viewport) {
       const box = boxInView(camera, viewport, OFFSCREEN_MARGIN);
-      const zoom = Math.floor(zoomAt(camera.span));
+      // By half zooms, or clusters would reach twice as far as they need to.
+      const zoom = Math.floor(zoomAt(camera.span) * 2) / 2;
       return zoom >= STREET_ZOOM
         ? stationsIn(boundsOf(box), stations).map(markerOf)
         : clusteredAt(zoom).filter(marker => holds(box, marker));
