@@ -10,9 +10,9 @@ import {
 } from '../../src/core/map';
 import type {Basemap} from './basemap';
 import {drawShapes} from './drawShapes';
-import {boxAround, squaresUnder} from './geometry';
+import {boxAround, scaled, squaresUnder} from './geometry';
 import {Ground} from './ground';
-import {createLabeller} from './labels';
+import {createLabeller, type Label} from './labels';
 import {buildNeighbourhoodGrid} from './neighbourhoodGrid';
 import {readScene} from './scene';
 import {TileSheet} from './tileSheet';
@@ -58,11 +58,15 @@ export async function buildTiles(
     const sheet = new TileSheet(z, index.ranges[z]);
     report(`drawing zoom ${z}`);
     drawShapes(scene, sheet);
+    let labels: Label[] = [];
     for (let zoom = z; zoom <= (z === DETAIL_ZOOM ? MAX_ZOOM : z); zoom++) {
       report(`labelling zoom ${zoom}`);
-      labelsAt(zoom, tilesCovering(bounds, zoom)).forEach(label =>
-        sheet.addLabel(zoom, label),
-      );
+      const kept =
+        zoom === MAX_ZOOM
+          ? labels.map(label => ({...label, ...scaled(label, 2)}))
+          : [];
+      labels = labelsAt(zoom, tilesCovering(bounds, zoom), kept);
+      labels.forEach(label => sheet.addLabel(zoom, label));
     }
     sheet.files.forEach((block, name) => write(name, block));
   }

@@ -52,7 +52,7 @@ function grainOf({z}: TileSheet) {
         line: 0.45,
         outline: 0.6,
         leastArea: 14,
-        shortestRoad: 3,
+        shortestRoad: z < DETAIL_ZOOM - 1 ? 7 : 4,
         shortestPath: 24,
       };
 }

@@ -13,6 +13,8 @@ export const COVER = {land: 0, park: 1, water: 2} as const;
 
 /** Basemap units a cell: about 30 m at zoom 14. */
 const CELL_UNITS = 64;
+/** About 4 km². */
+const LARGEST_ISLAND_CELLS = 5000;
 
 /** A coarse raster of what covers the ground of a scene. */
 export class Ground {
@@ -59,6 +61,20 @@ export class Ground {
 
   cellsApart(a: number, b: number): number {
     return distance(this.placeOf(a), this.placeOf(b));
+  }
+
+  /** Null when the land is too large to go by one name, as Manhattan is. */
+  smallIslandAround(start: number): Set<number> | null {
+    const island = new Set([start]);
+    for (const cell of island) {
+      if (island.size > LARGEST_ISLAND_CELLS) {
+        return null;
+      }
+      this.neighboursOf(cell)
+        .filter(next => this.cover[next] !== COVER.water)
+        .forEach(next => island.add(next));
+    }
+    return island;
   }
 
   private placeOf(cell: number): Point {

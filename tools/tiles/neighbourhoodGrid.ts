@@ -17,7 +17,6 @@ const PACE: Partial<Record<SpotKind, number>> = {
 // In cells of about 30 m.
 const FARTHEST_FROM_POINT = 120;
 const FARTHEST_FROM_SHORE = 12;
-const LARGEST_ISLAND = 5000;
 const UNCLAIMED = -1;
 
 interface Seed {
@@ -26,27 +25,12 @@ interface Seed {
   cell: number;
 }
 
-/** Null when the land is too large to go by one name, as Manhattan is. */
-function smallIslandAround(start: number, ground: Ground): Set<number> | null {
-  const island = new Set([start]);
-  for (const cell of island) {
-    if (island.size > LARGEST_ISLAND) {
-      return null;
-    }
-    ground
-      .neighboursOf(cell)
-      .filter(next => ground.cover[next] !== COVER.water)
-      .forEach(next => island.add(next));
-  }
-  return island;
-}
-
 function claimCells(seeds: Seed[], ground: Ground): Int32Array {
   const owners = new Int32Array(ground.cover.length).fill(UNCLAIMED);
   const queue = new FlatQueue<{cell: number; owner: number}>();
   seeds.forEach(({kind, cell}, owner) => {
     if (kind === 'island') {
-      smallIslandAround(cell, ground)?.forEach(land => (owners[land] = owner));
+      ground.smallIslandAround(cell)?.forEach(land => (owners[land] = owner));
     } else {
       queue.push({cell, owner}, 0);
     }
@@ -87,6 +71,24 @@ function claimWaterfront(owners: Int32Array, ground: Ground): void {
   }
 }
 
+/** "Downtown" alone would be read as the big city's, so it takes its town's name. */
+function fullName(
+  {name, kind, cell}: Seed,
+  seeds: Seed[],
+  ground: Ground,
+): string {
+  if (kind !== 'neighbourhood' || !/^(down|mid|up)town$/i.test(name)) {
+    return name;
+  }
+  const [town] = seeds
+    .filter(seed => seed.kind === 'town')
+    .sort(
+      (a, b) =>
+        ground.cellsApart(a.cell, cell) - ground.cellsApart(b.cell, cell),
+    );
+  return town ? `${name} ${town.name}` : name;
+}
+
 function runsOf(row: Int32Array): number[] {
   const runs: number[] = [];
   row.forEach((owner, column) => {
@@ -122,7 +124,7 @@ export function buildNeighbourhoodGrid(
     cellsAcrossWorld,
     left,
     top,
-    names: seeds.map(({name}) => name),
+    names: seeds.map(seed => fullName(seed, seeds, ground)),
     rows: Array.from({length: height}, (_, row) =>
       runsOf(named.subarray(row * width, (row + 1) * width)),
     ),

@@ -16,6 +16,7 @@ import {
   isDrawnOnlyInParks,
   isWaterway,
   layerOf,
+  showsItsPaths,
   spotKindOf,
   type SpotKind,
 } from './schema';
@@ -56,9 +57,7 @@ const LONGEST_UNDERPASS_SHARE_OF_WORLD = 5e-6;
 
 function parkTest(areas: Area[]): (line: Point[]) => boolean {
   const parks = new RBush<Box & Area>().load(
-    areas
-      .filter(({layer}) => layer === 'park' || layer === 'pier')
-      .map(area => ({...area, ...boxAround(area.rings.flat())})),
+    areas.map(area => ({...area, ...boxAround(area.rings.flat())})),
   );
   return line => {
     const half = line.length >> 1;
@@ -75,12 +74,12 @@ function addTile(scene: Scene, tile: Point, features: BasemapFeature[]): void {
     geometry.map(part =>
       part.map(({x, y}) => ({x: x + box.minX, y: y + box.minY})),
     );
-  const areas = features.flatMap(feature => {
+  const areasOf = (feature: BasemapFeature) => {
     const layer = feature.type === 'polygon' && layerOf(feature);
     return layer ? [{layer, rings: partsOf(feature), tile}] : [];
-  });
-  scene.areas.push(...areas);
-  const isInPark = parkTest(areas);
+  };
+  scene.areas.push(...features.flatMap(areasOf));
+  const isInPark = parkTest(features.filter(showsItsPaths).flatMap(areasOf));
   const longestUnderpass =
     LONGEST_UNDERPASS_SHARE_OF_WORLD * BASEMAP_EXTENT * 2 ** scene.z;
 

@@ -36,6 +36,12 @@ const PARKS = oneOf(
   'playground',
   'zoo',
 );
+const OPEN_GROUNDS = oneOf(
+  'park',
+  'nature_reserve',
+  'recreation_ground',
+  'pier',
+);
 const NAMED_PARKS = oneOf('park', 'cemetery');
 const NOT_OPEN_WATER = oneOf('swimming_pool', 'fountain', 'reef');
 const WATERWAYS = oneOf('river', 'strait', 'bay', 'canal');
@@ -100,6 +106,10 @@ export function layerOf({
 export function isDrawnOnlyInParks({properties}: BasemapFeature): boolean {
   const {kind_detail: detail, name, is_bridge: isBridge} = properties;
   return (FOOTPATHS.has(detail) || detail === 'service') && !name && !isBridge;
+}
+
+export function showsItsPaths({properties}: BasemapFeature): boolean {
+  return OPEN_GROUNDS.has(properties.kind);
 }
 
 export function isWaterway({layer, type, properties}: BasemapFeature): boolean {

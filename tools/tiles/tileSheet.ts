@@ -1,5 +1,4 @@
 import {
-  LABEL_HOME,
   packRange,
   SMALLEST_TILE_SIZE,
   TILE_CELLS,
@@ -13,17 +12,18 @@ import {
 import {squaresOf, squaresUnder, type Box, type Point} from './geometry';
 import {tilesUnder, type Label} from './labels';
 
-function clamp(value: number, most: number): number {
-  return Math.min(Math.max(value, 0), most);
+/** Counts a column or row of the world's cells from a tile's edge. */
+function cellWithin(tile: number, cell: number): number {
+  return Math.min(Math.max(cell - tile * TILE_CELLS, 0), TILE_CELLS - 1);
 }
 
-/** Packs a range as counted from a corner, with no edge past `most`. */
-function packFrom({x, y}: Point, range: GridRange, most: number): number {
+function cellsUnder(reach: Box, {x, y}: Point): number {
+  const cells = squaresUnder(reach, TILE_SIZE / TILE_CELLS);
   return packRange({
-    minX: clamp(range.minX - x, most),
-    minY: clamp(range.minY - y, most),
-    maxX: clamp(range.maxX - x, most),
-    maxY: clamp(range.maxY - y, most),
+    minX: cellWithin(x, cells.minX),
+    minY: cellWithin(y, cells.minY),
+    maxX: cellWithin(x, cells.maxX),
+    maxY: cellWithin(y, cells.maxY),
   });
 }
 
@@ -49,7 +49,7 @@ export class TileSheet {
     for (const tile of squaresOf(range)) {
       const {file, slot} = tileAddress({z, ...tile});
       const block = this.files.get(file) ?? [];
-      block[slot] = {paths: {}, names: [], labels: {}};
+      block[slot] = {paths: {}, captions: [], labels: {}};
       this.files.set(file, block);
     }
   }
@@ -68,11 +68,7 @@ export class TileSheet {
     );
     if (stored && text) {
       const pieces = (stored.paths[layer] ??= {});
-      const cells = packFrom(
-        {x: tile.x * TILE_CELLS, y: tile.y * TILE_CELLS},
-        squaresUnder(reach, TILE_SIZE / TILE_CELLS),
-        TILE_CELLS - 1,
-      );
+      const cells = cellsUnder(reach, tile);
       pieces[cells] = (pieces[cells] ?? '') + text;
     }
   }
@@ -80,27 +76,19 @@ export class TileSheet {
   /** Every tile that a label touches draws its own part of it. */
   addLabel(zoom: number, label: Label): void {
     const across = 2 ** (zoom - this.z);
-    const touched = tilesUnder(label);
-    for (const tile of squaresOf(squaresUnder(touched, across))) {
+    const {kind, text, width, angle} = label;
+    for (const tile of squaresOf(squaresUnder(tilesUnder(label), across))) {
       const stored = this.tileAt(tile);
       if (!stored) {
         continue;
       }
-      if (!stored.names.includes(label.text)) {
-        stored.names.push(label.text);
-      }
-      const {x, y} = this.inUnits(label, SMALLEST_TILE_SIZE * across, tile);
-      const corner = {
-        x: Math.floor((tile.x + x / this.extent) * across) - LABEL_HOME,
-        y: Math.floor((tile.y + y / this.extent) * across) - LABEL_HOME,
-      };
-      ((stored.labels[zoom] ??= {})[label.kind] ??= []).push(
-        stored.names.indexOf(label.text),
-        x,
-        y,
-        label.angle,
-        packFrom(corner, touched, 2 * LABEL_HOME),
+      const {captions} = stored;
+      const known = captions.findIndex(
+        other => other[0] === text && other[1] === width,
       );
+      const caption = known >= 0 ? known : captions.push([text, width]) - 1;
+      const {x, y} = this.inUnits(label, SMALLEST_TILE_SIZE * across, tile);
+      ((stored.labels[zoom] ??= {})[kind] ??= []).push(caption, x, y, angle);
     }
   }
 

@@ -1,3 +1,4 @@
+export * from './labelFormat';
 export * from './mercator';
 export * from './neighbourhoods';
 export * from './tileFormat';

@@ -1,5 +1,7 @@
+import type {LabelKind} from './labelFormat';
+
 /** Raise it whenever the builder's output changes, so that packs are rebuilt. */
-export const TILE_FORMAT_VERSION = 2;
+export const TILE_FORMAT_VERSION = 3;
 
 export const MIN_ZOOM = 11;
 export const MAX_ZOOM = 18;
@@ -14,7 +16,7 @@ export const TILE_CELLS = 4;
 
 /** Units a side of a stored tile. The last zoom is magnified, so it has more. */
 export function tileExtent(z: number): number {
-  return z < DETAIL_ZOOM ? 640 : 2048;
+  return z < DETAIL_ZOOM ? 512 : 2048;
 }
 
 export interface TileId {
@@ -53,29 +55,17 @@ export const MAP_LAYERS = [
 
 export type MapLayer = (typeof MAP_LAYERS)[number];
 
-/** Poppins Regular, in points. Labels are placed for it, so it is part of the format. */
-export const LABEL_TYPE = {
-  street: {fontSize: 10.5, letterSpacing: 0},
-  park: {fontSize: 10.5, letterSpacing: 0},
-  water: {fontSize: 11, letterSpacing: 0.8},
-  place: {fontSize: 10.5, letterSpacing: 1.3},
-} as const;
-
-/** In ems. */
-export const LABEL_LINE_HEIGHT = 1.25;
-
-export type LabelKind = keyof typeof LABEL_TYPE;
-
-/** Name index, x, y, degrees clockwise, and the packed range of tiles touched. */
-export const LABEL_FIELDS = 5;
-/** In that range, the tile under the label's centre is this column and row. */
-export const LABEL_HOME = 3;
+/** A caption's index, x, y, and degrees clockwise. */
+export const LABEL_FIELDS = 4;
 
 export interface StoredTile {
   /** SVG path text, keyed by the packed range of cells that it touches. */
   paths: Partial<Record<MapLayer, Record<number, string>>>;
-  names: string[];
-  /** For each zoom that the tile serves, LABEL_FIELDS numbers a label. */
+  captions: [text: string, width: number][];
+  /**
+   * For each zoom that the tile serves, LABEL_FIELDS numbers a label. MAX_ZOOM
+   * lists only what it adds to the zoom before, which halves the longest list.
+   */
   labels: Record<number, Partial<Record<LabelKind, number[]>>>;
 }
 

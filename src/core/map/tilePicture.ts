@@ -1,14 +1,14 @@
+import {captionReach, LABEL_TYPE, type LabelKind} from './labelFormat';
 import {
-  packedRangeTouches,
   DETAIL_ZOOM,
   LABEL_FIELDS,
-  LABEL_HOME,
-  LABEL_TYPE,
   MAP_LAYERS,
+  MAX_ZOOM,
+  packedRangeTouches,
+  SMALLEST_TILE_SIZE,
   TILE_CELLS,
   tileExtent,
   type GridRange,
-  type LabelKind,
   type MapLayer,
   type StoredTile,
   type TileId,
@@ -55,6 +55,7 @@ export function cutPicture(id: TileId, tile: StoredTile): TilePicture {
     maxX: Math.ceil((column + 1) * span) - 1,
     maxY: Math.ceil((row + 1) * span) - 1,
   };
+  const zooms = id.z === MAX_ZOOM ? [id.z - 1, id.z] : [id.z];
   return {
     z: id.z,
     view,
@@ -64,7 +65,12 @@ export function cutPicture(id: TileId, tile: StoredTile): TilePicture {
     })).filter(({d}) => d !== ''),
     labelGroups: LABEL_KINDS.map(kind => ({
       kind,
-      labels: labelsWithin(view, tile.labels[id.z]?.[kind] ?? [], tile.names),
+      labels: labelsWithin(
+        view,
+        kind,
+        zooms.flatMap(z => tile.labels[z]?.[kind] ?? []),
+        tile.captions,
+      ),
     })).filter(({labels}) => labels.length > 0),
   };
 }
@@ -84,22 +90,25 @@ function pathWithin(cells: GridRange, pieces: Record<number, string>): string {
 
 function labelsWithin(
   view: TilePicture['view'],
+  kind: LabelKind,
   fields: number[],
-  names: string[],
+  captions: StoredTile['captions'],
 ): TileLabel[] {
+  const half = view.side / 2;
+  const unitsPerPoint = view.side / SMALLEST_TILE_SIZE;
   const labels: TileLabel[] = [];
   for (let i = 0; i < fields.length; i += LABEL_FIELDS) {
-    const text = names[fields[i]];
+    const [text, width] = captions[fields[i]];
     const x = fields[i + 1];
     const y = fields[i + 2];
     const angle = fields[i + 3];
     if (typeof text !== 'string' || !Number.isFinite(x + y + angle)) {
       throw new Error('A label is malformed.');
     }
-    const minX = LABEL_HOME - Math.floor((x - view.x) / view.side);
-    const minY = LABEL_HOME - Math.floor((y - view.y) / view.side);
+    const reach = captionReach({kind, text, width}, angle);
     if (
-      packedRangeTouches(fields[i + 4], {minX, minY, maxX: minX, maxY: minY})
+      Math.abs(x - view.x - half) < half + reach.x * unitsPerPoint &&
+      Math.abs(y - view.y - half) < half + reach.y * unitsPerPoint
     ) {
       labels.push({text, x, y, angle});
     }

@@ -16,7 +16,7 @@ export interface TileReader {
 // A phone shows up to 15 tiles, from up to 6 files.
 const FILES_KEPT = 24;
 const PICTURES_KEPT = 96;
-const EMPTY_TILE: StoredTile = {paths: {}, names: [], labels: {}};
+const EMPTY_TILE: StoredTile = {paths: {}, captions: [], labels: {}};
 
 /** Remembers the most recently used results, and no failure. */
 function createCache<Value>(limit: number) {

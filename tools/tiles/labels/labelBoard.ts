@@ -1,7 +1,10 @@
 import RBush from 'rbush';
 import {
+  captionHeight,
+  captionReach,
   isInRange,
   SMALLEST_TILE_SIZE,
+  type Caption,
   type GridRange,
 } from '../../../src/core/map';
 import {
@@ -11,7 +14,6 @@ import {
   type Box,
   type Point,
 } from '../geometry';
-import type {Caption} from './measure';
 
 /** A caption centred on a point, in points from the world's corner. */
 export interface Label extends Caption, Point {
@@ -25,8 +27,6 @@ export interface Spacing {
   repeat: number;
 }
 
-/** Points by which glyphs may stick out of a label's measured box. */
-const INK_MARGIN = 2;
 const CORNERS = [
   {x: -1, y: -1},
   {x: 1, y: -1},
@@ -34,14 +34,12 @@ const CORNERS = [
   {x: -1, y: 1},
 ];
 
-export function cornersOf(
-  {x, y, width, height, angle}: Label,
-  margin: number,
-): Point[] {
+export function cornersOf(label: Label, margin: number): Point[] {
+  const {x, y, width, angle} = label;
   const cos = Math.cos((angle * Math.PI) / 180);
   const sin = Math.sin((angle * Math.PI) / 180);
   const along = width / 2 + margin;
-  const across = height / 2 + margin;
+  const across = captionHeight(label) / 2 + margin;
   return CORNERS.map(corner => ({
     x: x + corner.x * along * cos - corner.y * across * sin,
     y: y + corner.x * along * sin + corner.y * across * cos,
@@ -49,8 +47,15 @@ export function cornersOf(
 }
 
 export function tilesUnder(label: Label): GridRange {
+  const {x, y} = label;
+  const reach = captionReach(label, label.angle);
   return squaresUnder(
-    boxAround(cornersOf(label, INK_MARGIN)),
+    {
+      minX: x - reach.x,
+      minY: y - reach.y,
+      maxX: x + reach.x,
+      maxY: y + reach.y,
+    },
     SMALLEST_TILE_SIZE,
   );
 }
@@ -66,8 +71,12 @@ function hasSideFacingAway(a: Point[], b: Point[]): boolean {
 }
 
 /** For rectangles whose corners run clockwise on screen. */
-export function overlap(a: Point[], b: Point[]): boolean {
+function overlap(a: Point[], b: Point[]): boolean {
   return !hasSideFacingAway(a, b) && !hasSideFacingAway(b, a);
+}
+
+function nameOf({text}: Label): string {
+  return text.replace('\n', ' ');
 }
 
 /**
@@ -79,36 +88,43 @@ export class LabelBoard {
   readonly labels: Label[] = [];
   private readonly tiles: GridRange;
   private readonly taken = new RBush<Box & {corners: Point[]}>();
-  private readonly byText = new Map<string, Point[]>();
+  private readonly byName = new Map<string, Point[]>();
 
   constructor(tiles: GridRange) {
     this.tiles = tiles;
   }
 
-  /** Keeps the label if there is room for it. */
-  offer(label: Label, {margin, repeat}: Spacing): void {
-    const key = label.text.replace('\n', ' ');
-    const centre = {x: label.x, y: label.y};
-    const namesakes = this.byText.get(key) ?? [];
-    if (namesakes.findLast(other => distance(centre, other) < repeat)) {
-      return;
-    }
+  /** Takes the label's room, whether or not it is free. */
+  reserve(label: Label, {margin}: Spacing): void {
     const corners = cornersOf(label, margin);
-    const box = boxAround(corners);
-    if (
-      corners.every(({x, y}) =>
-        isInRange(
-          Math.floor(x / SMALLEST_TILE_SIZE),
-          Math.floor(y / SMALLEST_TILE_SIZE),
-          this.tiles,
-        ),
-      ) &&
-      !this.taken.search(box).some(other => overlap(corners, other.corners))
-    ) {
+    this.taken.insert({...boxAround(corners), corners});
+    const namesakes = this.byName.get(nameOf(label)) ?? [];
+    namesakes.push({x: label.x, y: label.y});
+    this.byName.set(nameOf(label), namesakes);
+  }
+
+  /** Keeps the label if there is room for it. */
+  offer(label: Label, spacing: Spacing): void {
+    const centre = {x: label.x, y: label.y};
+    // The latest namesake is the likeliest to be near.
+    const isRepeat = this.byName
+      .get(nameOf(label))
+      ?.findLast(other => distance(centre, other) < spacing.repeat);
+    if (!isRepeat && this.hasRoomFor(label, spacing)) {
       this.labels.push(label);
-      this.taken.insert({...box, corners});
-      namesakes.push(centre);
-      this.byText.set(key, namesakes);
+      this.reserve(label, spacing);
     }
+  }
+
+  private hasRoomFor(label: Label, {margin}: Spacing): boolean {
+    const {minX, minY, maxX, maxY} = tilesUnder(label);
+    const corners = cornersOf(label, margin);
+    return (
+      isInRange(minX, minY, this.tiles) &&
+      isInRange(maxX, maxY, this.tiles) &&
+      !this.taken
+        .search(boxAround(corners))
+        .some(other => overlap(corners, other.corners))
+    );
   }
 }

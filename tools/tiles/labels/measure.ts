@@ -1,39 +1,26 @@
 import {loadSync} from 'opentype.js';
 import {fonts} from '../../../src/constant/typography';
-import {
-  LABEL_LINE_HEIGHT,
-  LABEL_TYPE,
-  type LabelKind,
-} from '../../../src/core/map';
-
-/** Text with its size in points. */
-export interface Caption {
-  kind: LabelKind;
-  text: string;
-  width: number;
-  height: number;
-}
+import {LABEL_TYPE, type Caption, type LabelKind} from '../../../src/core/map';
 
 const font = loadSync(`src/assets/fonts/${fonts.regular}.ttf`);
 
+function emsWide(letter: string): number {
+  const {index, advanceWidth = 0} = font.charToGlyph(letter);
+  // A letter that Poppins lacks comes from a system font: allow a whole em.
+  return index ? advanceWidth / font.unitsPerEm : 1;
+}
+
 export function measure(kind: LabelKind, text: string): Caption {
   const {fontSize, letterSpacing} = LABEL_TYPE[kind];
-  const advanceOf = (letter: string) => {
-    const {index, advanceWidth = 0} = font.charToGlyph(letter);
-    // A letter that Poppins lacks comes from a system font: allow a whole em.
-    return (
-      (index ? advanceWidth / font.unitsPerEm : 1) * fontSize + letterSpacing
-    );
-  };
   const widths = text
     .split('\n')
-    .map(line => [...line].reduce((sum, letter) => sum + advanceOf(letter), 0));
-  return {
-    kind,
-    text,
-    width: Math.max(...widths),
-    height: widths.length * fontSize * LABEL_LINE_HEIGHT,
-  };
+    .map(line =>
+      [...line].reduce(
+        (sum, letter) => sum + emsWide(letter) * fontSize + letterSpacing,
+        0,
+      ),
+    );
+  return {kind, text, width: Math.ceil(Math.max(...widths))};
 }
 
 /** Breaks a wide name into the two lines that are most alike in width. */

@@ -1,9 +1,9 @@
 import RBush from 'rbush';
 import {SMALLEST_TILE_SIZE, type GridRange} from '../../../src/core/map';
 import {BASEMAP_EXTENT} from '../basemap';
-import {lengthOf, scaled} from '../geometry';
+import {distance, lengthOf, scaled} from '../geometry';
 import type {Ground} from '../ground';
-import type {Scene} from '../scene';
+import type {Scene, Spot} from '../scene';
 import {SPOT_KINDS} from '../schema';
 import {abbreviate} from './abbreviate';
 import {cornersOf, LabelBoard, tilesUnder, type Label} from './labelBoard';
@@ -25,19 +25,37 @@ import {
   type Way,
 } from './stretches';
 
+/** The basemap hardly ranks places, but one far from any other is a large one. */
+function rankedSpots({spots, z}: Scene, ground: Ground): Spot[] {
+  const places = spots.filter(({kind}) => kind === 'neighbourhood');
+  return spots
+    .filter(
+      spot =>
+        spot.kind !== 'island' ||
+        ground.smallIslandAround(
+          ground.cellUnder(spot, BASEMAP_EXTENT * 2 ** z),
+        ),
+    )
+    .map(spot => ({
+      ...spot,
+      room: Math.min(...places.map(other => distance(spot, other) || Infinity)),
+    }))
+    .sort(
+      (a, b) =>
+        SPOT_KINDS.indexOf(a.kind) - SPOT_KINDS.indexOf(b.kind) ||
+        b.renown - a.renown ||
+        b.room - a.room,
+    );
+}
+
 function spotLabels(
-  {spots}: Scene,
+  spots: Spot[],
   zoom: number,
   pointsPerUnit: number,
 ): Label[] {
   return spots
     .filter(
       ({kind}) => zoom >= SPOT_RULES[kind].from && zoom <= SPOT_RULES[kind].to,
-    )
-    .sort(
-      (a, b) =>
-        SPOT_KINDS.indexOf(a.kind) - SPOT_KINDS.indexOf(b.kind) ||
-        b.renown - a.renown,
     )
     .map(spot => {
       const {kind} = SPOT_RULES[spot.kind];
@@ -67,14 +85,14 @@ function* wayLabels(
     shown.flatMap(({stretches}) => stretches),
   );
   for (const {layer, name, stretches} of shown) {
-    const {kind, text, width, height} =
+    const {kind, text, width} =
       layer === 'water'
         ? measure('water', name)
         : measure('street', abbreviate(name));
     yield* stretches
       .flatMap(stretch => slotsAlong(stretch, width, streets))
       .map(({x, y, angle, isMidBlock}) => {
-        const label = {kind, text, width, height, x, y, angle};
+        const label = {kind, text, width, x, y, angle};
         // A label across an edge costs a node in each tile.
         return {
           label,
@@ -86,11 +104,12 @@ function* wayLabels(
   }
 }
 
-/** Gives the labels of any zoom that the scene serves. */
+/** Gives the labels of any zoom that fit around those `kept` from another. */
 export function createLabeller(
   scene: Scene,
   ground: Ground,
-): (zoom: number, tiles: GridRange) => Label[] {
+): (zoom: number, tiles: GridRange, kept: Label[]) => Label[] {
+  const spots = rankedSpots(scene, ground);
   const ways = namedWays(
     scene.lines.filter(({name}) => !UNHELPFUL_NAME.test(name)),
   )
@@ -100,10 +119,11 @@ export function createLabeller(
     }))
     .sort((a, b) => b.length - a.length);
 
-  return (zoom, tiles) => {
+  return (zoom, tiles, kept) => {
     const pointsPerUnit =
       (SMALLEST_TILE_SIZE / BASEMAP_EXTENT) * 2 ** (zoom - scene.z);
     const board = new LabelBoard(tiles);
+    kept.forEach(label => board.reserve(label, WAY_SPACING[zoom]));
     const fitsItsGround = (label: Label) => {
       const covers = GROUNDS[label.kind];
       return (
@@ -117,7 +137,7 @@ export function createLabeller(
         )
       );
     };
-    for (const label of spotLabels(scene, zoom, pointsPerUnit).filter(
+    for (const label of spotLabels(spots, zoom, pointsPerUnit).filter(
       fitsItsGround,
     )) {
       board.offer(label, spotSpacing(zoom));

@@ -31,7 +31,7 @@ export interface Slot extends Point {
 }
 
 // In points.
-const STRAIGHT_WITHIN = 1.5;
+const STRAIGHT_WITHIN = 1.25;
 const JUNCTION_WITHIN = 2 * STRAIGHT_WITHIN;
 const SLOT_EVERY = 90;
 
@@ -58,14 +58,12 @@ export function stretchesOf(
       tolerance,
       true,
     );
-    return bends
-      .slice(1)
-      .map((to, i) => ({
-        name,
-        from: bends[i],
-        to,
-        ...boxAround([bends[i], to], JUNCTION_WITHIN),
-      }));
+    return bends.slice(1).map((to, i) => ({
+      name,
+      from: bends[i],
+      to,
+      ...boxAround([bends[i], to], JUNCTION_WITHIN),
+    }));
   });
 }
 
