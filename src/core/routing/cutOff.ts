@@ -4,6 +4,7 @@ import {
   WALK_M_PER_MIN,
   type LatLon,
 } from '../geo';
+import {metresBetween} from './graph';
 import type {Pace} from './search';
 import type {StreetMap} from './streetMap';
 import type {Reach} from './streets';
@@ -12,6 +13,11 @@ import {walksFrom, type WalkTo} from './walks';
 const DETOUR_FACTOR = 2;
 const DETOUR_M = 10 * WALK_M_PER_MIN;
 const WIDENING = 1.3;
+
+interface Walk<Place> {
+  place: Place;
+  walkM: number;
+}
 
 /** A place is cut off when its walk is longer than this. */
 function longestFairWalk(from: LatLon, place: LatLon): number {
@@ -22,9 +28,9 @@ function longestFairWalk(from: LatLon, place: LatLon): number {
 function judge<Place extends LatLon>(
   from: LatLon,
   place: Place,
-  walkM: number,
+  walkM: number | null,
 ): Reach<Place> {
-  return walkM === Infinity
+  return walkM === null
     ? {place, walkM: null, cutOff: true}
     : {
         place,
@@ -61,46 +67,62 @@ export async function nearest<Place extends LatLon>(
   places: readonly Place[],
   pace: Pace,
 ): Promise<Reach<Place> | null> {
-  const [closest] = nearestFirst(from, places);
+  const outwards = nearestFirst(from, places);
+  const closest = outwards.next().value;
   if (!closest) {
     return null;
   }
-  const start = await map.snap(from);
+  // Snapping both now has their pieces read side by side.
+  const [start] = await Promise.all([map.snap(from), map.snap(closest)]);
   if (!start) {
     return unjudged(closest);
   }
   const walkTo = walksFrom(map, start, pace);
-  const walkM = await walkTo(closest, longestFairWalk(from, closest));
-  return walkM < Infinity
-    ? judge(from, closest, walkM)
-    : shortestWalk(from, places, walkTo);
+  const fairM = longestFairWalk(from, closest);
+  const walkM = await walkTo(closest, fairM);
+  if (walkM !== null && walkM <= fairM) {
+    return judge(from, closest, walkM);
+  }
+
+  const origin = map.plane.toPoint(from);
+  const best = await shortestWalk(closest, outwards, walkTo, place =>
+    metresBetween(origin, map.plane.toPoint(place)),
+  );
+  return best && judge(from, best.place, best.walkM);
 }
 
+/**
+ * Looks within a limit that widens until some walk fits, so that no time goes
+ * on following the long way round to a place across the water.
+ */
 async function shortestWalk<Place extends LatLon>(
-  from: LatLon,
-  places: readonly Place[],
+  closest: Place,
+  outwards: Iterator<Place, void>,
   walkTo: WalkTo,
-): Promise<Reach<Place> | null> {
-  const ranked = [...nearestFirst(from, places)];
-  let best: Place | undefined;
-  for (
-    let limitM = distanceBetween(from, ranked[0]) + DETOUR_M;
-    limitM < 200_000;
-    limitM *= WIDENING
-  ) {
-    for (const place of ranked) {
-      if (distanceBetween(from, place) > limitM) {
-        break;
-      }
-      const walkM = await walkTo(place, limitM);
-      if (walkM < limitM) {
-        best = place;
-        limitM = walkM;
-      }
+  straightM: (place: Place) => number,
+): Promise<Walk<Place> | null> {
+  let best: Walk<Place> | null = null;
+  let limitM = straightM(closest) + DETOUR_M;
+  let next: Place | void = closest;
+  const tooFar: Place[] = [];
+
+  const consider = async (place: Place) => {
+    const walkM = await walkTo(place, limitM);
+    if (walkM === Infinity) {
+      tooFar.push(place);
+    } else if (walkM !== null && (!best || walkM < best.walkM)) {
+      best = {place, walkM};
+      limitM = walkM;
     }
-    if (best) {
-      return judge(from, best, limitM);
+  };
+
+  for (; !best && (next || tooFar.length > 0); limitM *= WIDENING) {
+    for (const place of tooFar.splice(0)) {
+      await consider(place);
+    }
+    for (; next && straightM(next) <= limitM; next = outwards.next().value) {
+      await consider(next);
     }
   }
-  return null;
+  return best;
 }

@@ -3,7 +3,7 @@ import {edgeKind, edgeLine, partOf, type Point} from './graph';
 import {encodeLine} from './line';
 import {toRoute} from './route';
 import {RouteError, type Route} from './router';
-import {Search, type Pace, type Passage} from './search';
+import {Search, trace, type Pace, type Passage} from './search';
 import {toSteps, type Stretch} from './steps';
 import type {StreetMap} from './streetMap';
 
@@ -23,9 +23,11 @@ export async function directions(
   if (cost === Infinity) {
     throw new RouteError('unreachable');
   }
+  const passages = await trace(search, goal, cost, pace);
+  await pace();
   const stretches = [
     gap(plane.toPoint(from), start.point),
-    ...search.trace(goal, cost).map(toStretch),
+    ...passages.map(toStretch),
     gap(goal.point, plane.toPoint(to)),
   ];
   const onward = stretches.flatMap(({line}) => line.slice(1));

@@ -3,8 +3,11 @@ import type {StreetMap} from './streetMap';
 import {COST_PER_M} from './graph';
 import {networkOf, Search, type Anchor, type Pace} from './search';
 
-/** The shortest walk to a place in metres; Infinity if none is within `limitM`. */
-export type WalkTo = (place: LatLon, limitM?: number) => Promise<number>;
+/**
+ * The shortest walk to a place in metres. Null when there is none, and Infinity
+ * when it is longer than `limitM`.
+ */
+export type WalkTo = (place: LatLon, limitM?: number) => Promise<number | null>;
 
 /** Measures walks from one start, sharing the work between them. */
 export function walksFrom(map: StreetMap, start: Anchor, pace: Pace): WalkTo {
@@ -12,16 +15,13 @@ export function walksFrom(map: StreetMap, start: Anchor, pace: Pace): WalkTo {
   const anchors = new Map<LatLon, Anchor | null>();
 
   return async (place, limitM = Infinity) => {
-    if (!map.mayBeOn(networkOf(start), place)) {
-      return Infinity;
-    }
     await pace();
-    if (!anchors.has(place)) {
+    if (!anchors.has(place) && map.mayBeOn(networkOf(start), place)) {
       anchors.set(place, await map.snap(place));
     }
     const goal = anchors.get(place);
-    if (!goal) {
-      return Infinity;
+    if (!goal || networkOf(goal) !== networkOf(start)) {
+      return null;
     }
     const gapsM = start.gapM + goal.gapM;
     const cost = await search.costTo(goal, (limitM - gapsM) * COST_PER_M);

@@ -5,6 +5,8 @@ import type {Point} from './plane';
 
 /** Costs are whole numbers, which an interpreter adds much faster. */
 export const COST_PER_M = 100;
+/** The cost of going against a one-way edge, and of an unreached node. */
+export const NO_WAY = 2 ** 28;
 
 /**
  * Edge `e` has two arcs: `2e` runs along it and `2e + 1` against it, so an
@@ -16,7 +18,7 @@ export interface Piece {
   y: Int32Array;
   /** The same node in the next piece. Where three or four meet, a ring. */
   twin: Int32Array;
-  /** With `nextArc`, a linked list of the passable arcs that leave a node. */
+  /** With `nextArc`, a linked list of the arcs that leave a node. */
   firstArc: Int32Array;
   nextArc: Int32Array;
   head: Uint16Array;
@@ -89,17 +91,13 @@ function decodeEdges(file: PieceFile, x: Int32Array, y: Int32Array) {
     const along = edge * 2;
     const against = along + 1;
     head[along] = to;
+    arcCost[along] = forward ? ceil(metres * forward) : NO_WAY;
+    nextArc[along] = firstArc[from];
+    firstArc[from] = along;
     head[against] = from;
-    if (forward) {
-      arcCost[along] = ceil(metres * forward);
-      nextArc[along] = firstArc[from];
-      firstArc[from] = along;
-    }
-    if (backward) {
-      arcCost[against] = ceil(metres * backward);
-      nextArc[against] = firstArc[to];
-      firstArc[to] = against;
-    }
+    arcCost[against] = backward ? ceil(metres * backward) : NO_WAY;
+    nextArc[against] = firstArc[to];
+    firstArc[to] = against;
   }
   return {
     firstArc,

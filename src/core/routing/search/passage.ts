@@ -1,4 +1,4 @@
-import {edgeKind, type Piece} from '../graph';
+import {edgeKind, NODE_BITS, type Piece} from '../graph';
 import type {Anchor} from './snap';
 
 /** Travel on one edge, between two distances from its first node. */
@@ -11,7 +11,8 @@ export interface Passage {
 
 /** A way between an anchor and one end of its edge. */
 export interface Ramp {
-  node: number;
+  /** The node at that end, as known across pieces. */
+  id: number;
   passage: Passage;
   cost: number;
 }
@@ -35,7 +36,7 @@ export function rampsOf(anchor: Anchor, role: 'start' | 'goal'): Ramp[] {
           ? {piece, edge, fromM: alongM, toM: endM}
           : {piece, edge, fromM: endM, toM: alongM};
       return {
-        node: piece.head[edge * 2 + side],
+        id: (piece.cell << NODE_BITS) | piece.head[edge * 2 + side],
         passage,
         cost: costOf(passage),
       };

@@ -1,5 +1,6 @@
 import {
   COST_PER_M,
+  NO_WAY,
   NODE_BITS,
   NODE_MASK,
   type Graph,
@@ -16,7 +17,6 @@ import {
 } from './passage';
 import {networkOf, type Anchor} from './snap';
 
-export const UNREACHED = 2 ** 30 - 1;
 /** A bucket spans about 10 m of estimated cost. */
 const BUCKET_BITS = 10;
 /** The aim is the goal rounded to whole metres, so may be this much farther. */
@@ -24,13 +24,12 @@ const AIM_ERROR = COST_PER_M;
 const NODES_PER_BURST = 1500;
 
 /** What one search knows of one piece. */
-export interface Visit {
+interface Visit {
   piece: Piece;
   /** The cheapest way yet from the start to each node. */
   cost: Int32Array;
   /** 1 where that cost has still to be passed on to the node's neighbours. */
   open: Uint8Array;
-  via: Int32Array;
 }
 
 /**
@@ -58,9 +57,10 @@ export class Search {
     this.visits = new Array(graph.grid.cellCount);
     const {cost, open} = this.visit(start.piece);
     this.buckets[0] = rampsOf(start, 'start').map(ramp => {
-      cost[ramp.node] = Math.min(cost[ramp.node], ramp.cost);
-      open[ramp.node] = 1;
-      return (start.piece.cell << NODE_BITS) | ramp.node;
+      const node = ramp.id & NODE_MASK;
+      cost[node] = Math.min(cost[node], ramp.cost);
+      open[node] = 1;
+      return ramp.id;
     });
   }
 
@@ -72,61 +72,42 @@ export class Search {
     const {cost} = this.visits[goal.piece.cell] ?? this.visit(goal.piece);
     const ramps = rampsOf(goal, 'goal');
     const direct = directPassage(this.start, goal);
-    let best = Math.min(UNREACHED, direct ? costOf(direct) : Infinity);
-    const bound = () => {
-      for (let i = 0; i < ramps.length; i++) {
-        best = Math.min(best, cost[ramps[i].node] + ramps[i].cost);
-      }
-      return Math.min(best, limit) + AIM_ERROR;
-    };
+    let best = direct ? costOf(direct) : Infinity;
 
     this.aimAt(goal.point);
-    for (let need = this.burst(bound); need !== 'nothing';) {
+    await this.run(() => {
+      for (let i = 0; i < ramps.length; i++) {
+        best = Math.min(best, cost[ramps[i].id & NODE_MASK] + ramps[i].cost);
+      }
+      return Math.min(best, limit);
+    });
+    return best < NO_WAY && best <= limit ? best : Infinity;
+  }
+
+  /** Finds the cost of each node on a route to the last goal within `limit`. */
+  widen(limit: number): Promise<void> {
+    return this.run(() => limit);
+  }
+
+  costAt(id: number): number {
+    return this.visits[id >> NODE_BITS]?.cost[id & NODE_MASK] ?? NO_WAY;
+  }
+
+  private async run(bound: () => number): Promise<void> {
+    for (let need; (need = this.burst(bound)) !== 'nothing';) {
       if (need !== 'rest') {
         this.visit(await this.graph.piece(need));
       }
       await this.pace();
-      need = this.burst(bound);
     }
-    return best < UNREACHED && best <= limit ? best : Infinity;
-  }
-
-  trace(goal: Anchor, total: number): Passage[] {
-    const direct = directPassage(this.start, goal);
-    if (direct && costOf(direct) === total) {
-      return [direct];
-    }
-    let visit = this.visits[goal.piece.cell]!;
-    const last = rampsOf(goal, 'goal').find(
-      r => visit.cost[r.node] + r.cost === total,
-    )!;
-    const passages = [last.passage];
-    let node = last.node;
-    while (visit.via[node] !== 0) {
-      const via = visit.via[node];
-      if (via < 0) {
-        visit = this.visits[~via >> NODE_BITS]!;
-        node = ~via & NODE_MASK;
-      } else {
-        passages.push(wholeArc(visit.piece, via - 1));
-        node = visit.piece.head[(via - 1) ^ 1];
-      }
-    }
-    passages.push(
-      rampsOf(this.start, 'start').find(
-        r => r.node === node && r.cost === visit.cost[node],
-      )!.passage,
-    );
-    return passages.reverse();
   }
 
   private visit(piece: Piece): Visit {
     const nodeCount = piece.x.length;
     return (this.visits[piece.cell] = {
       piece,
-      cost: new Int32Array(nodeCount).fill(UNREACHED),
+      cost: new Int32Array(nodeCount).fill(NO_WAY),
       open: new Uint8Array(nodeCount),
-      via: new Int32Array(nodeCount),
     });
   }
 
@@ -157,7 +138,7 @@ export class Search {
   private burst(bound: () => number): 'nothing' | 'rest' | number {
     let work = 0;
     while (
-      this.floor + (this.bucket << BUCKET_BITS) <= bound() &&
+      this.floor + (this.bucket << BUCKET_BITS) <= bound() + AIM_ERROR &&
       this.bucket < this.buckets.length
     ) {
       const ids = this.buckets[this.bucket];
@@ -179,6 +160,7 @@ export class Search {
 
   /** Closes a bucket's nodes. Gives the cell that stopped it, or else -1. */
   private expand(ids: number[]): number {
+    // The hot loop: imports are copied to locals and `enqueue` is written out.
     const {visits, buckets, floor} = this;
     const {x: aimX, y: aimY} = this.aim;
     const {sqrt} = Math;
@@ -188,7 +170,7 @@ export class Search {
     for (let i = 0; i < ids.length; i++) {
       const id = ids[i];
       const node = id & nodeMask;
-      const {piece, cost, open, via} = visits[id >> nodeBits]!;
+      const {piece, cost, open} = visits[id >> nodeBits]!;
       if (open[node] === 0) {
         continue;
       }
@@ -202,7 +184,6 @@ export class Search {
         if (here < next.cost[twin & nodeMask]) {
           next.cost[twin & nodeMask] = here;
           next.open[twin & nodeMask] = 1;
-          next.via[twin & nodeMask] = ~id;
           ids.push(twin);
         }
       }
@@ -214,7 +195,6 @@ export class Search {
         if (there < cost[to]) {
           cost[to] = there;
           open[to] = 1;
-          via[to] = arc + 1;
           const east = piece.x[to] - aimX;
           const north = piece.y[to] - aimY;
           const ahead = sqrt(east * east + north * north) * costPerM;

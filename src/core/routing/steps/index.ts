@@ -1,0 +1,2 @@
+export type {Stretch} from './runs';
+export {toSteps} from './steps';
