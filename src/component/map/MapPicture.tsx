@@ -5,7 +5,6 @@ import type {Move, Scene, TileStage} from '../../core/map/view';
 import type {Rig} from './camera/rig';
 import {useDragAndPinch} from './camera/useDragAndPinch';
 import {usePresses} from './camera/usePresses';
-import {useOverlayScene} from './camera/useScene';
 import {Ground} from './Ground';
 import {Lines} from './Lines';
 import type {CityMapProps} from './mapProps';
@@ -15,6 +14,7 @@ import {RiderPin} from './marker/RiderPin';
 import {StopPin} from './marker/StopPin';
 import {useMarkers} from './marker/useMarkers';
 import {Tiles} from './Tiles';
+import {useOverlayScene} from './useOverlayScene';
 import {useStableCallback} from './useStableCallback';
 
 interface MapPictureProps {
@@ -28,7 +28,7 @@ interface MapPictureProps {
 /** Everything that is drawn once the map has opened, and the gestures on it. */
 export function MapPicture({map, rig, scene, stage, ask}: MapPictureProps) {
   const {lines, stops, rider, dimmed} = map;
-  const overlayScene = useOverlayScene(scene);
+  const overlayScene = useOverlayScene(scene, stage);
   const {markers, countedIds} = useMarkers(overlayScene, map);
   const openStation = useStableCallback(map.onStationPress);
   const onGrab = useStableCallback(map.onGrab);

@@ -56,20 +56,3 @@ export function useScene(
     [look, viewport],
   );
 }
-
-const OUTGROWN_SCALE = 2.3;
-
-/**
- * The scene for markers and lines. A zoom keeps the ones that it began with
- * until it ends, or has pulled so far back that they huddle in the middle.
- */
-export function useOverlayScene(scene: Scene): Scene {
-  const [held, setHeld] = useState(scene);
-  const isHeld =
-    scene.motion === 'zooming' &&
-    scene.camera.span < held.camera.span * OUTGROWN_SCALE;
-  if (!isHeld && held !== scene) {
-    setHeld(scene);
-  }
-  return isHeld ? held : scene;
-}

@@ -12,7 +12,7 @@ export interface StagedTile extends PlannedTile {
 export interface StageState {
   /** From the bottom one to the top. */
   tiles: readonly StagedTile[];
-  /** The last scene that was drawn as far as it can be. */
+  /** The last scene for which a frame found no tile to mount. */
   finished: Scene | null;
   /** Whether that scene has a hole where a tile could not be read. */
   damaged: boolean;
@@ -105,11 +105,11 @@ export function createTileStage(
     const tiles = hasChanged ? kept : before;
     const missing = missingTiles(scene, heading, tiles);
     readOnly(missing);
-    if (missing.every(({id}) => reads.get(tileName(id)) === 'damaged')) {
-      publish({tiles, finished: scene, damaged: missing.length > 0});
-    } else if (hasChanged) {
+    if (hasChanged) {
       publish({...state, tiles});
       schedule();
+    } else if (missing.every(({id}) => reads.get(tileName(id)) === 'damaged')) {
+      publish({tiles, finished: scene, damaged: missing.length > 0});
     }
   }
 
