@@ -1,3 +1,4 @@
+/* eslint-env node */
 const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const tsx = require('tsx/cjs/api');

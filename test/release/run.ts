@@ -63,7 +63,12 @@ async function checkRelease() {
   await checkBadPacksAreRefused();
 }
 
-checkRelease().finally(() => {
-  rmSync(scratch, {recursive: true});
-  rmSync(GENERATED_ENTRY, {force: true});
-});
+checkRelease()
+  .catch((error: Error) => {
+    console.error(error.message);
+    process.exitCode = 1;
+  })
+  .finally(() => {
+    rmSync(scratch, {recursive: true});
+    rmSync(GENERATED_ENTRY, {force: true});
+  });
