@@ -1,15 +1,16 @@
 import simplify from 'simplify-js';
-import type {Bounds} from '../../src/core/geo';
+import type {Bounds, LatLon} from '../../src/core/geo';
 import type {TravelMode} from '../../src/core/routing';
 import {
   Grid,
+  packShores,
   pieceName,
   Plane,
   type Point,
   type StreetIndex,
 } from '../../src/core/routing/graph';
 import {cutIntoCells} from './cutIntoCells';
-import type {Edge, Label, Vertex} from './edge';
+import {rounded, type Edge, type Label, type Vertex} from './edge';
 import {encodePieces} from './encodePieces';
 import {joinChains, splitAtJunctions} from './junctions';
 import {keepNetworks} from './networks';
@@ -18,20 +19,32 @@ import {StreetNames} from './streetNames';
 import type {StreetWay} from './streetWay';
 import {stronglyConnected} from './stronglyConnected';
 
-const SHAPE_TOLERANCE_M = 1;
+const STREET_TOLERANCE_M = 1;
+const SHORE_TOLERANCE_M = 3;
 
 interface FlatStreets {
   ways: {tags: StreetWay['tags']; label: Label; line: Vertex[]}[];
   vertexCount: number;
 }
 
-/** Writes the pieces of the walking and riding graphs, and gives their index. */
+/**
+ * Writes the pieces of the walking and riding graphs, and gives their index.
+ * No point will snap to a street beyond the water that `shores` outline.
+ */
 export function buildStreets(
   ways: Iterable<StreetWay>,
   bounds: Bounds,
   write: (name: string, json: unknown) => void,
+  shores: readonly LatLon[][] = [],
 ): StreetIndex {
-  const streets = flatten(ways, new Plane(bounds));
+  const plane = new Plane(bounds);
+  const streets = flatten(ways, plane);
+  const flatShores = shores.map(shore => ({
+    line: thin(
+      shore.map(place => rounded(plane.toPoint(place))),
+      SHORE_TOLERANCE_M,
+    ),
+  }));
   const names = new StreetNames(
     streets.ways
       .filter(({tags}) => lendsName(tags))
@@ -41,8 +54,10 @@ export function buildStreets(
   const build = (mode: TravelMode) => {
     const grid = new Grid(bounds, mode);
     const cells = cutIntoCells(named(edgesFor(mode, streets), names), grid);
+    const shoreCells = cutIntoCells(flatShores, grid);
     for (const [cell, file] of encodePieces(cells, grid)) {
-      write(pieceName(mode, cell), file);
+      const lines = shoreCells.get(cell)?.map(({line}) => line) ?? [];
+      write(pieceName(mode, cell), {...file, shores: packShores(lines)});
     }
     return Array.from({length: grid.cellCount}, (_, cell) => [
       ...new Set(cells.get(cell)?.map(edge => edge.network)),
@@ -56,8 +71,8 @@ function flatten(ways: Iterable<StreetWay>, plane: Plane): FlatStreets {
   const vertexOf = (node: StreetWay['nodes'][number]) => {
     let vertex = vertices.get(node.id);
     if (!vertex) {
-      const {x, y} = plane.toPoint(node);
-      vertex = {id: vertices.size, x: Math.round(x), y: Math.round(y)};
+      const {x, y} = rounded(plane.toPoint(node));
+      vertex = {id: vertices.size, x, y};
       vertices.set(node.id, vertex);
     }
     return vertex;
@@ -87,6 +102,6 @@ function* named(edges: readonly Edge[], names: StreetNames) {
   }
 }
 
-function thin(line: Point[]): Point[] {
-  return simplify(line, SHAPE_TOLERANCE_M, true);
+function thin(line: Point[], toleranceM = STREET_TOLERANCE_M): Point[] {
+  return simplify(line, toleranceM, true);
 }

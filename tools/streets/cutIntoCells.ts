@@ -1,17 +1,17 @@
 import {partWay, type Grid, type Point} from '../../src/core/routing/graph';
-import {addTo, type Edge} from './edge';
+import {addTo, rounded} from './edge';
 
-/** Groups edges by cell, cutting those that cross a border. */
-export function cutIntoCells(
-  edges: Iterable<Edge<Point>>,
+/** Groups edges or shores by cell, cutting those that cross a border. */
+export function cutIntoCells<Item extends {line: Point[]}>(
+  items: Iterable<Item>,
   grid: Grid,
-): Map<number, Edge<Point>[]> {
-  const cells = new Map<number, Edge<Point>[]>();
-  for (const edge of edges) {
-    const line = [edge.line[0]];
-    for (let i = 1; i < edge.line.length; i++) {
-      const next = edge.line[i];
-      line.push(...borderCrossings(edge.line[i - 1], next, grid.sideM), next);
+): Map<number, Item[]> {
+  const cells = new Map<number, Item[]>();
+  for (const item of items) {
+    const line = [item.line[0]];
+    for (let i = 1; i < item.line.length; i++) {
+      const next = item.line[i];
+      line.push(...borderCrossings(item.line[i - 1], next, grid.sideM), next);
     }
     const cellBefore = (i: number) =>
       grid.cellAt(partWay(line[i - 1], line[i], 0.5));
@@ -19,7 +19,7 @@ export function cutIntoCells(
     for (let i = 1; i < line.length; i++) {
       const cell = cellBefore(i);
       if (i === line.length - 1 || cellBefore(i + 1) !== cell) {
-        addTo(cells, cell, {...edge, line: line.slice(start, i + 1)});
+        addTo(cells, cell, {...item, line: line.slice(start, i + 1)});
         start = i;
       }
     }
@@ -39,6 +39,5 @@ function borderCrossings(a: Point, b: Point, sideM: number): Point[] {
   }
   return shares
     .sort((one, other) => one - other)
-    .map(share => partWay(a, b, share))
-    .map(({x, y}) => ({x: Math.round(x), y: Math.round(y)}));
+    .map(share => rounded(partWay(a, b, share)));
 }

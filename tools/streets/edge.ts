@@ -44,3 +44,7 @@ export function addTo<Key, Item>(
     groups.set(key, [item]);
   }
 }
+
+export function rounded({x, y}: Point): Point {
+  return {x: Math.round(x), y: Math.round(y)};
+}

@@ -17,7 +17,7 @@ type Homes = Map<Point, {cell: number; node: number}[]>;
 export function* encodePieces(
   cells: ReadonlyMap<number, Edge<Point>[]>,
   {sideM}: Grid,
-): Generator<[cell: number, file: PieceFile]> {
+): Generator<[cell: number, file: Omit<PieceFile, 'shores'>]> {
   const homes: Homes = new Map();
   const pieces = [...cells].map(([cell, edges]) => {
     const nodes = [...new Set([...edges.map(tailOf), ...edges.map(headOf)])];

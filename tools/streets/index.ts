@@ -3,3 +3,4 @@ export {readOsmStreets} from './osm/readOsmStreets';
 export type {StreetWay} from './streetWay';
 export {routeTrip} from './routeTrip';
 export {readTrips, type Trip} from './tripFile';
+export {readShores} from './readShores';

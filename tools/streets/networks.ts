@@ -3,7 +3,7 @@ import type {Edge, Vertex} from './edge';
 
 /** A network this long is real even if it nearly touches another. */
 const SURELY_REAL_M = 100_000;
-const LEAST_ISLAND_M = 500;
+const LEAST_ISLAND_M = 1000;
 /** Vertices in the same or touching squares of this side count as close. */
 const CLOSE_M = 40;
 

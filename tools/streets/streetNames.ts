@@ -62,7 +62,14 @@ export class StreetNames {
     });
     return parts.map(({start, street}, i) => ({
       ...edge,
-      label: {...label, street},
+      label: {
+        ...label,
+        street,
+        way:
+          street !== label.street && label.way === 'path'
+            ? 'street'
+            : label.way,
+      },
       line: line.slice(start, (parts[i + 1]?.start ?? line.length) + 1),
     }));
   }
@@ -70,7 +77,7 @@ export class StreetNames {
   private beside(from: Point, to: Point, path: Label): string | null {
     const middle = partWay(from, to, 0.5);
     let leastM = path.borrowsWithinM;
-    let street = null;
+    let {street} = path;
     for (const {a, b, label} of this.segments.search({
       minX: middle.x - leastM,
       minY: middle.y - leastM,

@@ -18,9 +18,10 @@ export function labelOf(tags: Tags): Label {
     return {street: null, way, offGround, borrowsWithinM: 0};
   }
   const street = (tags.name ?? tags['bridge:name'])?.trim() || null;
-  const withinM =
-    tags.footway === 'sidewalk' ? SIDEWALK_WITHIN_M : PATH_WITHIN_M;
-  const borrowsWithinM = street || way === 'stairs' ? 0 : withinM;
+  // A sidewalk goes by its street even if it is part of a named trail.
+  const isSidewalk = tags.footway === 'sidewalk' && !(street && isBridge);
+  const pathWithinM = street || way === 'stairs' ? 0 : PATH_WITHIN_M;
+  const borrowsWithinM = isSidewalk ? SIDEWALK_WITHIN_M : pathWithinM;
   return {street, way, offGround, borrowsWithinM};
 }
 
@@ -41,7 +42,7 @@ function wayOf(tags: Tags, isBridge: boolean): Label['way'] {
   if (isBridge) {
     return 'bridge';
   }
-  if (isRoad(highway) || tags.footway === 'sidewalk') {
+  if (isRoad(highway)) {
     return 'street';
   }
   return highway === 'cycleway' ? 'bikePath' : 'path';

@@ -2,7 +2,7 @@ import type {Bounds} from '../../geo';
 import type {TravelMode} from '../router';
 
 /** Raise it whenever the builder's output changes, so that packs rebuild. */
-export const STREET_FORMAT_VERSION = 2;
+export const STREET_FORMAT_VERSION = 3;
 
 /** The side of a piece. Rides go farther, over a fifth as many edges. */
 export const PIECE_M: Record<TravelMode, number> = {walk: 1000, ride: 2000};
@@ -37,6 +37,8 @@ export interface PieceFile {
   /** The fields of each `EdgeKind`, with its street as a place in `streets`. */
   kinds: string;
   streets: (string | null)[];
+  /** The lines where land meets water. */
+  shores: string;
 }
 
 export function pieceName(mode: TravelMode, cell: number): string {

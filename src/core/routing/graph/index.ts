@@ -5,3 +5,4 @@ export {packIntegers} from './integers';
 export {packKinds, type EdgeKind} from './kinds';
 export * from './piece';
 export * from './plane';
+export * from './shores';

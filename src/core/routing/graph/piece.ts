@@ -30,6 +30,8 @@ export interface Piece {
   firstBend: Int32Array;
   bendX: Int32Array;
   bendY: Int32Array;
+  /** Left packed, as few points are far enough from a street to need them. */
+  shores: string;
 }
 
 export function decodePiece(cell: number, file: PieceFile): Piece {
@@ -46,7 +48,7 @@ export function decodePiece(cell: number, file: PieceFile): Piece {
   for (let i = 0; i < twins.length; i += 3) {
     twin[twins[i]] = (twins[i + 1] << NODE_BITS) | twins[i + 2];
   }
-  return {cell, x, y, twin, ...decodeEdges(file, x, y)};
+  return {cell, x, y, twin, shores: file.shores, ...decodeEdges(file, x, y)};
 }
 
 function decodeEdges(file: PieceFile, x: Int32Array, y: Int32Array) {

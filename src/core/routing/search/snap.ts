@@ -4,6 +4,8 @@ import {
   lengthOf,
   metresBetween,
   nearestOnSegment,
+  unpackShores,
+  waterBetween,
   type Graph,
   type Piece,
   type Point,
@@ -15,6 +17,8 @@ export const SNAP_REACH_M = 400;
 const ON_BRIDGE_M = 30;
 /** ...and the ground's nearest edge is this much farther. */
 const BRIDGE_HANDICAP_M = 80;
+/** Narrower water is within the error of a drawn shore. */
+const LEAST_WATER_M = 10;
 
 /** Where a point joins the streets. */
 export interface Anchor {
@@ -31,27 +35,46 @@ export interface Anchor {
 interface Best {
   anchor: Anchor | null;
   score: number;
+  /** The shores that the way to it may not cross. */
+  shores: Point[][];
 }
 
-/** The nearest point of the nearest usable edge; null when off the map. */
+/**
+ * The nearest point of the nearest usable edge on this side of any water. Null
+ * when off the map.
+ */
 export async function snap(graph: Graph, to: Point): Promise<Anchor | null> {
-  const best: Best = {anchor: null, score: SNAP_REACH_M};
-  const searchCells = async (cells: number[]) => {
-    const pieces = await Promise.all(
-      cells
+  const piecesWithin = (reachM: number) =>
+    Promise.all(
+      graph.grid
+        .cellsNear(to, reachM)
         .filter(cell => graph.networks[cell].length > 0)
         .map(cell => graph.piece(cell)),
     );
-    pieces.forEach(piece => searchPiece(piece, to, best));
-  };
+  const shoresOf = (pieces: Piece[]) =>
+    pieces.flatMap(piece => unpackShores(piece.shores));
 
   // No edge leaves its cell, so the next cells matter only near a border.
-  const home = graph.grid.cellAt(to);
-  await searchCells([home]);
-  await searchCells(
-    graph.grid.cellsNear(to, best.score).filter(cell => cell !== home),
-  );
-  return best.anchor;
+  const best: Best = {anchor: null, score: SNAP_REACH_M, shores: []};
+  const home = await piecesWithin(0);
+  home.forEach(piece => searchPiece(piece, to, best));
+  const near = await piecesWithin(best.score);
+  near
+    .filter(piece => !home.includes(piece))
+    .forEach(piece => searchPiece(piece, to, best));
+  const {anchor} = best;
+  if (
+    !anchor ||
+    anchor.gapM < LEAST_WATER_M ||
+    waterBetween(to, anchor.point, shoresOf(near)) < LEAST_WATER_M
+  ) {
+    return anchor;
+  }
+
+  const all = await piecesWithin(SNAP_REACH_M);
+  const dry: Best = {anchor: null, score: SNAP_REACH_M, shores: shoresOf(all)};
+  all.forEach(piece => searchPiece(piece, to, dry));
+  return dry.anchor;
 }
 
 export function networkOf({piece, edge}: Anchor): number {
@@ -85,7 +108,11 @@ function searchEdge(piece: Piece, edge: number, to: Point, best: Best): void {
     const point = nearestOnSegment(to, line[i - 1], line[i]);
     const gapM = metresBetween(to, point);
     const score = offGround ? gapM + BRIDGE_HANDICAP_M : gapM;
-    if (score < best.score && (!offGround || gapM <= ON_BRIDGE_M)) {
+    if (
+      score < best.score &&
+      (!offGround || gapM <= ON_BRIDGE_M) &&
+      waterBetween(to, point, best.shores) < LEAST_WATER_M
+    ) {
       const alongM = lengthOf(line.slice(0, i).concat(point));
       best.score = score;
       best.anchor = {piece, edge, edgeM: lengthOf(line), alongM, point, gapM};
