@@ -1,4 +1,8 @@
-import {QueryClient} from '@tanstack/react-query';
+import {notifyManager, QueryClient} from '@tanstack/react-query';
+
+// By default screens hear of new data a timer later, so that whoever awaited a
+// refresh would first draw the old counts as if they were fresh.
+notifyManager.setScheduler(notify => notify());
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -88,6 +88,7 @@ export function setUpFeed() {
       await pass(0);
     },
     close: () => view.unmount(),
+    rerender: () => view.rerender(),
     async setAppState(state) {
       AppState.currentState = state;
       await act(async () => appListeners.forEach(listener => listener(state)));

@@ -23,6 +23,10 @@ function hasUnknownIds({board, counts}: FeedSnapshot): boolean {
   return board.stations.length < counts.statusById.size;
 }
 
+function hasLostMostStations(next: FeedSnapshot, before?: FeedSnapshot) {
+  return next.board.stations.length * 2 < (before?.board.stations.length ?? 0);
+}
+
 function withStatus(catalog: Catalog, reply: Reply, held?: FeedSnapshot) {
   const counts = readCounts(reply, catalog.kinds);
   const isIgnored = held && isOlder(counts, held.counts, reply);
@@ -93,18 +97,17 @@ async function renewIfNeeded(poll: Poll, snapshot: FeedSnapshot, reply: Reply) {
     return loadAll(poll, links, isSameFile ? reply : undefined);
   };
   // After a change of ids the old catalog would blank the map.
-  const hasLostMostStations =
-    hasUnknownIds(snapshot) &&
-    snapshot.board.stations.length * 2 <
-      (poll.held?.board.stations.length ?? 0);
-  if (hasLostMostStations) {
+  if (hasUnknownIds(snapshot) && hasLostMostStations(snapshot, poll.held)) {
     return renew();
   }
   if (!needsRenewal(snapshot, reply.receivedAt)) {
     return snapshot;
   }
   poll.onCounts(snapshot);
-  return renew().catch(() => postponeRenewal(snapshot, reply.receivedAt));
+  const renewed = await renew().catch(() => null);
+  return renewed && !hasLostMostStations(renewed, snapshot)
+    ? renewed
+    : postponeRenewal(snapshot, reply.receivedAt);
 }
 
 /**

@@ -34,6 +34,22 @@ describe('the counts rule', () => {
     expect([ebikes, classic]).toEqual(expected);
   });
 
+  it('does not take a misspelt bicycle for a scooter', () => {
+    const misspelt = readVehicleTypes(
+      VEHICLE_TYPES_FILE.replace('bicycle', 'bike'),
+    );
+    const fields = {
+      num_bikes_available: 3,
+      num_ebikes_available: undefined,
+      ...perType({classic: 1, ebike: 2}),
+    };
+    const {statusById} = readStatuses(
+      stationFile([statusRow('a', fields)]),
+      misspelt,
+    );
+    expect(statusById.get('a').classic).toBe(1);
+  });
+
   it('tells no e-bikes from no e-bike counts', () => {
     const has = count =>
       read(statusRow('a', {num_ebikes_available: count})).hasEbikeCounts;
@@ -52,6 +68,7 @@ describe('the same record in another form', () => {
     {last_reported: NOW_S * 1000 + 999},
     {last_reported: String(NOW_S)},
     {last_reported: '2027-01-15T08:00:00Z'},
+    {last_reported: '2027-01-15T13:30:00+0530'},
     {last_reported: '2027-01-15 03:00:00.591234-05:00'},
   ])('%j', fields => {
     expect(readOne({last_reported: NOW_S, ...fields})).toEqual({

@@ -2,14 +2,7 @@ import type {StationStatus} from '../stations';
 import {readStationFile} from './envelope';
 import {FeedError} from './FeedError';
 import type {VehicleKinds} from './readVehicleTypes';
-import {
-  isFields,
-  toCount,
-  toEpochSeconds,
-  toFlag,
-  toText,
-  type Fields,
-} from './values';
+import {toCount, toEpochSeconds, toFlag, toText, type Fields} from './values';
 
 export interface StatusFile {
   readonly statusById: ReadonlyMap<string, StationStatus>;
@@ -34,15 +27,22 @@ function tallyTypes(entries: unknown, kinds: VehicleKinds): Tally {
   if (!Array.isArray(entries)) {
     return NO_TALLY;
   }
-  const tally: Tally = {classic: null, ebike: null, other: 0, unexplained: 0};
+  let {classic, ebike, other, unexplained} = NO_TALLY;
   for (let i = 0; i < entries.length; i++) {
-    const entry: unknown = entries[i];
-    if (isFields(entry)) {
-      const kind = kinds.get(toText(entry.vehicle_type_id)) ?? 'unexplained';
-      tally[kind] = (tally[kind] ?? 0) + toCount(entry.count);
+    const entry: Fields | null = entries[i];
+    const kind = kinds.get(toText(entry?.vehicle_type_id));
+    const count = toCount(entry?.count);
+    if (kind === 'classic') {
+      classic = (classic ?? 0) + count;
+    } else if (kind === 'ebike') {
+      ebike = (ebike ?? 0) + count;
+    } else if (kind === 'other') {
+      other += count;
+    } else {
+      unexplained += count;
     }
   }
-  return tally;
+  return {classic, ebike, other, unexplained};
 }
 
 function countClassics(record: Fields, tally: Tally, ebikes: number): number {

@@ -9,10 +9,13 @@ export type VehicleKind = (typeof VEHICLE_KINDS)[number];
 /** By vehicle type id. */
 export type VehicleKinds = ReadonlyMap<string, VehicleKind>;
 
+const NOT_A_BIKE = /^(scooter.*|moped|car|other)$/;
+
+/** Null for a type that GBFS does not define, which may yet be a classic. */
 function kindOf(type: Fields): VehicleKind | null {
   const form = toKeyword(type.form_factor);
   if (!form.endsWith('bicycle')) {
-    return form ? 'other' : null;
+    return NOT_A_BIKE.test(form) ? 'other' : null;
   }
   const propulsion = toKeyword(type.propulsion_type);
   if (propulsion === 'human') {

@@ -5,7 +5,8 @@ export type Fields = Readonly<Record<string, unknown>>;
 /** The schemas' least time. Feeds write 0 or 86400 for "never". */
 const FIRST_GBFS_TIME_S = 1_450_155_600;
 const FIRST_GBFS_TIME_MS = FIRST_GBFS_TIME_S * 1000;
-const RFC_3339 = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
+const ZONED_TIME =
+  /^(\d{4}-\d\d-\d\d)[T ]([\d:]{8})(?:\.\d+)?(?:Z|([+-]\d\d):?(\d\d)?)$/;
 
 export function isFields(value: unknown): value is Fields {
   return typeof value === 'object' && value !== null;
@@ -60,8 +61,13 @@ export function toText(value: unknown): string {
 }
 
 function parseTime(value: unknown): number {
-  const text = toKeyword(value).toUpperCase();
-  return RFC_3339.test(text) ? Date.parse(text) / 1000 : toNumber(text);
+  const match = ZONED_TIME.exec(toKeyword(value).toUpperCase());
+  if (!match) {
+    return toNumber(value);
+  }
+  // Engines agree on this one form alone.
+  const offset = `${match[3] ?? '+00'}:${match[4] ?? '00'}`;
+  return Date.parse(`${match[1]}T${match[2]}${offset}`) / 1000;
 }
 
 /** Reads seconds, milliseconds and RFC 3339. */

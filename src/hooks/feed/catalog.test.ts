@@ -45,6 +45,15 @@ describe('station information', () => {
     expect(host.count('station_information')).toBe(2);
   });
 
+  it('stays when its replacement lacks most of the stations', async () => {
+    listStations('a', 'b', 'c');
+    await phone.open();
+    host.info.length = 1;
+    await reopenAfterHours(25);
+    expect(host.count('station_information')).toBe(2);
+    expect(phone.freeIds).toEqual(['a', 'b', 'c']);
+  });
+
   it('is fetched early for a new station', async () => {
     await phone.open();
     listStations('a', 'new');

@@ -1,3 +1,4 @@
+import {act} from '@testing-library/react-native';
 import fc from 'fast-check';
 import {NOW_S, stationFile, statusRow} from '../../../test/feed/gbfs';
 import {pass, setUpFeed} from '../../../test/feed/openFeed';
@@ -155,6 +156,15 @@ describe('a manual refresh', () => {
     await pass(20);
     expect(phone.onError).toHaveBeenCalledTimes(4);
     expect(new Set(phone.renders.map(({refresh}) => refresh)).size).toBe(1);
+  });
+
+  it('ends no sooner than its counts are shown', async () => {
+    await phone.open();
+    phone.rerender();
+    host.status = [statusRow('a', {num_bikes_available: 3})];
+    // No timer runs here, so a render that waits for one would be too late.
+    await act(() => phone.feed.refresh());
+    expect(phone.freeIds).toEqual([]);
   });
 
   it('replaces a poll that hangs', async () => {

@@ -24,7 +24,10 @@ export function useFeedQuery(
   const failuresInARow = useRef(0);
   const manualPoll = useRef<Promise<boolean>>(null);
 
-  const noteOutcome = (outcome: FeedFailure | null) => {
+  const noteOutcome = (outcome: FeedFailure | null, signal: AbortSignal) => {
+    if (signal.aborted) {
+      return;
+    }
     failuresInARow.current = outcome ? failuresInARow.current + 1 : 0;
     setFailure(outcome);
     if (outcome && (failuresInARow.current === 1 || manualPoll.current)) {
@@ -35,23 +38,26 @@ export function useFeedQuery(
   const {data, refetch} = useQuery({
     queryKey,
     enabled: isActive,
-    queryFn: ({signal}): Promise<FeedSnapshot> => {
-      const poll = withRequests(signal, get =>
-        pollFeed({
-          feedUrl,
-          get,
-          held: client.getQueryData<FeedSnapshot>(queryKey) ?? cached,
-          isRetry: failuresInARow.current > 0,
-          onCounts: early => client.setQueryData(queryKey, early),
-        }),
-      );
-      const settle = (outcome: FeedFailure | null) => {
-        if (!signal.aborted) {
-          noteOutcome(outcome);
-        }
-        return poll;
-      };
-      return poll.then(() => null, failureOf).then(settle);
+    queryFn: async ({signal}): Promise<FeedSnapshot> => {
+      try {
+        const snapshot = await withRequests(signal, get =>
+          pollFeed({
+            feedUrl,
+            get,
+            held: client.getQueryData<FeedSnapshot>(queryKey) ?? cached,
+            isRetry: failuresInARow.current > 0,
+            onCounts: early => {
+              client.setQueryData(queryKey, early);
+              noteOutcome(null, signal);
+            },
+          }),
+        );
+        noteOutcome(null, signal);
+        return snapshot;
+      } catch (error) {
+        noteOutcome(failureOf(error), signal);
+        throw error;
+      }
     },
     refetchInterval: ({state}) =>
       nextPollDelayMs(failuresInARow.current, state.data?.counts.ttl ?? 0),
