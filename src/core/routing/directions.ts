@@ -1,9 +1,16 @@
 import type {LatLon} from '../geo';
-import {edgeKind, edgeLine, partOf, type Point} from './graph';
+import {edgeKind, edgeLine, partOf, type Graph, type Point} from './graph';
 import {encodeLine} from './line';
 import {toRoute} from './route';
 import {RouteError, type Route} from './router';
-import {Search, trace, type Pace, type Passage} from './search';
+import {
+  needsNoStreet,
+  Search,
+  trace,
+  type Anchor,
+  type Pace,
+  type Passage,
+} from './search';
 import {toSteps, type Stretch} from './steps';
 import type {StreetMap} from './streetMap';
 
@@ -18,21 +25,34 @@ export async function directions(
   if (!start || !goal) {
     throw new RouteError(start ? 'endOffMap' : 'startOffMap');
   }
+  const stretches = needsNoStreet(start, goal)
+    ? [gap(start.origin, goal.origin)]
+    : await overStreets(graph, start, goal, pace);
+  await pace();
+  const onward = stretches.flatMap(({line}) => line.slice(1));
+  const line = [from, ...onward.map(point => plane.toLatLon(point))];
+  const polyline = encodeLine(line);
+  await pace();
+  return toRoute(mode, polyline, toSteps(stretches));
+}
+
+async function overStreets(
+  graph: Graph,
+  start: Anchor,
+  goal: Anchor,
+  pace: Pace,
+): Promise<Stretch[]> {
   const search = new Search(graph, start, pace);
   const cost = await search.costTo(goal);
   if (cost === Infinity) {
     throw new RouteError('unreachable');
   }
   const passages = await trace(search, goal, cost, pace);
-  await pace();
-  const stretches = [
-    gap(plane.toPoint(from), start.point),
+  return [
+    gap(start.origin, start.point),
     ...passages.map(toStretch),
-    gap(goal.point, plane.toPoint(to)),
+    gap(goal.point, goal.origin),
   ];
-  const onward = stretches.flatMap(({line}) => line.slice(1));
-  const line = [from, ...onward.map(point => plane.toLatLon(point))];
-  return toRoute(mode, encodeLine(line), toSteps(stretches));
 }
 
 function gap(from: Point, to: Point): Stretch {

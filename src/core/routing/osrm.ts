@@ -25,6 +25,7 @@ const MANEUVERS = new Map<string | undefined, Maneuver>([
 interface OsrmStep {
   distance: number;
   name: string;
+  mode: string;
   maneuver: {type: string; modifier?: string; bearing_after: number};
 }
 
@@ -76,6 +77,10 @@ function readAnswer(mode: TravelMode, {code, waypoints, routes}: OsrmAnswer) {
     throw new RouteError(offMap === 0 ? 'startOffMap' : 'endOffMap');
   }
   const [{geometry, legs}] = routes;
+  // OSRM's stock profiles take ferries, which are neither a walk nor a ride.
+  if (legs[0].steps.some(step => step.mode === 'ferry')) {
+    throw new RouteError('unreachable');
+  }
   const steps = legs[0].steps
     .filter(step => step.maneuver.type !== 'arrive')
     .map(toStep);

@@ -1,7 +1,13 @@
 import type {LatLon} from '../geo';
 import type {StreetMap} from './streetMap';
-import {COST_PER_M} from './graph';
-import {networkOf, Search, type Anchor, type Pace} from './search';
+import {COST_PER_M, metresBetween} from './graph';
+import {
+  needsNoStreet,
+  networkOf,
+  Search,
+  type Anchor,
+  type Pace,
+} from './search';
 
 /**
  * The shortest walk to a place in metres. Null when there is none, and Infinity
@@ -22,6 +28,9 @@ export function walksFrom(map: StreetMap, start: Anchor, pace: Pace): WalkTo {
     const goal = anchors.get(place);
     if (!goal || networkOf(goal) !== networkOf(start)) {
       return null;
+    }
+    if (needsNoStreet(start, goal)) {
+      return metresBetween(start.origin, goal.origin);
     }
     const gapsM = start.gapM + goal.gapM;
     const cost = await search.costTo(goal, (limitM - gapsM) * COST_PER_M);

@@ -1,5 +1,8 @@
-import {edgeKind, NODE_BITS, type Piece} from '../graph';
+import {COST_PER_M, edgeKind, NODE_BITS, type Piece} from '../graph';
 import type {Anchor} from './snap';
+
+/** A dock this near a corner is at it, so needs no ride round the block. */
+const AT_THE_CORNER_M = 3;
 
 /** Travel on one edge, between two distances from its first node. */
 export interface Passage {
@@ -19,12 +22,10 @@ export interface Ramp {
 
 /** Infinite against a one-way edge. */
 export function costOf({piece, edge, fromM, toM}: Passage): number {
-  if (fromM === toM) {
-    return 0;
-  }
   const {forward, backward} = edgeKind(piece, edge);
-  const rate = (toM > fromM ? forward : backward) || Infinity;
-  return Math.ceil(Math.abs(toM - fromM) * rate);
+  const metres = Math.abs(toM - fromM);
+  const wrongWay = metres < AT_THE_CORNER_M ? COST_PER_M : Infinity;
+  return Math.ceil(metres * ((toM > fromM ? forward : backward) || wrongWay));
 }
 
 export function rampsOf(anchor: Anchor, role: 'start' | 'goal'): Ramp[] {

@@ -19,6 +19,7 @@ const ON_BRIDGE_M = 30;
 const BRIDGE_HANDICAP_M = 80;
 /** Narrower water is within the error of a drawn shore. */
 const LEAST_WATER_M = 10;
+const A_FEW_PACES_M = 30;
 
 /** Where a point joins the streets. */
 export interface Anchor {
@@ -28,7 +29,8 @@ export interface Anchor {
   /** From the edge's first node to `point`. */
   alongM: number;
   point: Point;
-  /** From the point that was asked for to `point`. */
+  /** The point that was asked for, `gapM` from `point`. */
+  origin: Point;
   gapM: number;
 }
 
@@ -81,6 +83,13 @@ export function networkOf({piece, edge}: Anchor): number {
   return edgeKind(piece, edge).network;
 }
 
+/** Whether two points are nearer to each other than either is to a street. */
+export function needsNoStreet(a: Anchor, b: Anchor): boolean {
+  return (
+    metresBetween(a.origin, b.origin) < Math.min(a.gapM, b.gapM, A_FEW_PACES_M)
+  );
+}
+
 function searchPiece(piece: Piece, to: Point, best: Best): void {
   const {x, y, head, spanM} = piece;
   const toX = Math.round(to.x);
@@ -115,7 +124,15 @@ function searchEdge(piece: Piece, edge: number, to: Point, best: Best): void {
     ) {
       const alongM = lengthOf(line.slice(0, i).concat(point));
       best.score = score;
-      best.anchor = {piece, edge, edgeM: lengthOf(line), alongM, point, gapM};
+      best.anchor = {
+        piece,
+        edge,
+        edgeM: lengthOf(line),
+        alongM,
+        point,
+        origin: to,
+        gapM,
+      };
     }
   }
 }
