@@ -8,6 +8,7 @@ import {openLocalArchive, openRemoteArchive, readDownload} from '../sources';
 import {readOsmStreets} from '../streets';
 import {ensurePack, type PackRecipe, type PackSource} from './ensurePack';
 import {packFolder} from './packFolder';
+import type {Report} from './progress';
 import {DOWNLOADS_FOLDER} from './writePack';
 
 type MapSources = typeof newYorkMapSources;

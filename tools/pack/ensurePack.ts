@@ -4,7 +4,7 @@ import type {Bounds} from '../../src/core/geo';
 import {TILE_FORMAT_VERSION} from '../../src/core/map';
 import type {PackManifest, PartManifest} from '../../src/core/pack';
 import {STREET_FORMAT_VERSION} from '../../src/core/routing';
-import {buildStreets, type StreetWay} from '../streets';
+import {buildStreets, readShores, type StreetWay} from '../streets';
 import {buildTiles, type Basemap} from '../tiles';
 import {withFolderLock} from './folderLock';
 import {packFolder} from './packFolder';
@@ -35,12 +35,13 @@ interface PartBuilder<Data, Index> {
   ): Index | Promise<Index>;
 }
 
-/** `fetch` keeps the reason for a failure in `cause`. */
+/** Our own errors are whole sentences. `fetch` keeps its reason in `cause`. */
 function reasonFor(error: unknown): string {
   const {message, code, cause} = error as NodeJS.ErrnoException;
-  return [message || code, cause && reasonFor(cause)]
-    .filter(Boolean)
-    .join(': ');
+  const reason = message || code || 'the data is damaged';
+  return cause && !reason.endsWith('.')
+    ? `${reason}: ${reasonFor(cause)}`
+    : reason;
 }
 
 async function ensurePart<Data, Index>(
@@ -77,19 +78,36 @@ export async function ensurePack({
   const {id: cityId, bounds} = city;
   const pack = packFolder(cityId);
   mkdirSync(pack, {recursive: true});
+  let basemap: Promise<Basemap> | undefined;
+  const openBasemap = (report: Report) => (basemap ??= tiles.open(report));
+  // The streets need the basemap too, so that no point snaps across water.
+  const streetsAndShores = {
+    id: `${streets.id} and the shores of ${tiles.id}`,
+    open: async (report: Report) => ({
+      ways: await streets.open(report),
+      shores: await readShores(await openBasemap(report), bounds),
+    }),
+  };
   return withFolderLock(pack, async () => {
     const manifest = {
       cityId,
       bounds,
-      tiles: await ensurePart(city, tiles, {
-        part: 'tiles',
-        formatVersion: TILE_FORMAT_VERSION,
-        build: buildTiles,
-      }),
-      streets: await ensurePart(city, streets, {
+      tiles: await ensurePart(
+        city,
+        {id: tiles.id, open: openBasemap},
+        {
+          part: 'tiles',
+          formatVersion: TILE_FORMAT_VERSION,
+          build: buildTiles,
+        },
+      ),
+      streets: await ensurePart(city, streetsAndShores, {
         part: 'streets',
         formatVersion: STREET_FORMAT_VERSION,
-        build: buildStreets,
+        build: ({ways, shores}, _, write, report) => {
+          report('joining them into a network');
+          return buildStreets(ways, bounds, write, shores);
+        },
       }),
     };
     publish(pack, manifest);

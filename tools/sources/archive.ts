@@ -2,7 +2,13 @@ import {createReadStream} from 'node:fs';
 import {arrayBuffer} from 'node:stream/consumers';
 import {VectorTile, type VectorTileLayer} from '@mapbox/vector-tile';
 import Pbf from 'pbf';
-import {PMTiles, TileType, type Source} from 'pmtiles';
+import {
+  PMTiles,
+  TileType,
+  zxyToTileId,
+  type RangeResponse,
+  type Source,
+} from 'pmtiles';
 import {MIN_ZOOM} from '../../src/core/map';
 import {
   BASEMAP_EXTENT,
@@ -49,12 +55,16 @@ async function openArchive(source: Source): Promise<Basemap> {
       `the archive must hold vector tiles for zooms ${MIN_ZOOM} to ${LAST_BASEMAP_ZOOM}.`,
     );
   }
+  // Both halves of the pack read the last zoom, and it is downloaded once.
+  const fetched = new Map<number, RangeResponse>();
   return {
     async readTile(z, x, y) {
-      const tile = await archive.getZxy(z, x, y);
+      const id = zxyToTileId(z, x, y);
+      const tile = fetched.get(id) ?? (await archive.getZxy(z, x, y));
       if (!tile) {
         return [];
       }
+      fetched.set(id, tile);
       const {layers} = new VectorTile(new Pbf(new Uint8Array(tile.data)));
       return BASEMAP_LAYERS.flatMap(name =>
         layers[name] ? featuresOf(layers[name]) : [],

@@ -21,7 +21,7 @@ import {TileSheet} from './tileSheet';
 export const LAST_BASEMAP_ZOOM = DETAIL_ZOOM - 1;
 
 /** With a tile to spare all round, since the screen reaches past the bounds. */
-function tilesCovering(
+export function tilesCovering(
   {west, south, east, north}: Bounds,
   z: number,
 ): GridRange {

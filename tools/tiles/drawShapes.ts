@@ -42,16 +42,16 @@ const FIRST_ZOOM: Record<MapLayer, number> = {
 function grainOf({z}: TileSheet) {
   return z === DETAIL_ZOOM
     ? {
-        line: 0.17,
-        outline: 0.22,
-        leastArea: 20,
+        line: 0.19,
+        outline: 0.26,
+        leastArea: 30,
         shortestRoad: 0,
         shortestPath: 7,
       }
     : {
         line: 0.45,
-        outline: 0.6,
-        leastArea: 14,
+        outline: 0.7,
+        leastArea: 20,
         shortestRoad: z < DETAIL_ZOOM - 1 ? 7 : 4,
         shortestPath: 24,
       };

@@ -16,8 +16,8 @@ export const SPOT_KINDS = [
   'borough',
   'town',
   'district',
-  'neighbourhood',
   'island',
+  'neighbourhood',
   'water',
   'park',
 ] as const;

@@ -1,7 +1,7 @@
 import type {LabelKind} from './labelFormat';
 
 /** Raise it whenever the builder's output changes, so that packs are rebuilt. */
-export const TILE_FORMAT_VERSION = 3;
+export const TILE_FORMAT_VERSION = 4;
 
 export const MIN_ZOOM = 11;
 export const MAX_ZOOM = 18;

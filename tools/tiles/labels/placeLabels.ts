@@ -2,14 +2,19 @@ import RBush from 'rbush';
 import {SMALLEST_TILE_SIZE, type GridRange} from '../../../src/core/map';
 import {BASEMAP_EXTENT} from '../basemap';
 import {distance, lengthOf, scaled} from '../geometry';
-import type {Ground} from '../ground';
+import {COVER, type Ground} from '../ground';
 import type {Scene, Spot} from '../scene';
 import {SPOT_KINDS} from '../schema';
 import {abbreviate} from './abbreviate';
-import {cornersOf, LabelBoard, tilesUnder, type Label} from './labelBoard';
+import {
+  cornersOf,
+  LabelBoard,
+  tilesUnder,
+  type Label,
+  type Spacing,
+} from './labelBoard';
 import {measure, measureWrapped} from './measure';
 import {
-  GROUNDS,
   SPOT_RULES,
   spotSpacing,
   UNHELPFUL_NAME,
@@ -38,7 +43,10 @@ function rankedSpots({spots, z}: Scene, ground: Ground): Spot[] {
     )
     .map(spot => ({
       ...spot,
-      room: Math.min(...places.map(other => distance(spot, other) || Infinity)),
+      room:
+        spot.kind !== 'neighbourhood'
+          ? 0
+          : Math.min(...places.map(other => distance(spot, other) || Infinity)),
     }))
     .sort(
       (a, b) =>
@@ -104,6 +112,21 @@ function* wayLabels(
   }
 }
 
+/** A park or a river is named once it is large enough to hold its name. */
+function fitsItsGround(label: Label, zoom: number, ground: Ground): boolean {
+  const {kind} = label;
+  if (kind !== 'park' && kind !== 'water') {
+    return true;
+  }
+  const strays = [label, ...cornersOf(label, 0)].filter(
+    point =>
+      ground.cover[ground.cellUnder(point, SMALLEST_TILE_SIZE * 2 ** zoom)] !==
+      COVER[kind],
+  );
+  // One corner of a park's name may lie on its lake.
+  return strays.length <= (kind === 'park' ? 1 : 0);
+}
+
 /** Gives the labels of any zoom that fit around those `kept` from another. */
 export function createLabeller(
   scene: Scene,
@@ -124,29 +147,15 @@ export function createLabeller(
       (SMALLEST_TILE_SIZE / BASEMAP_EXTENT) * 2 ** (zoom - scene.z);
     const board = new LabelBoard(tiles);
     kept.forEach(label => board.reserve(label, WAY_SPACING[zoom]));
-    const fitsItsGround = (label: Label) => {
-      const covers = GROUNDS[label.kind];
-      return (
-        !covers ||
-        [label, ...cornersOf(label, 0)].every(point =>
-          covers.includes(
-            ground.cover[
-              ground.cellUnder(point, SMALLEST_TILE_SIZE * 2 ** zoom)
-            ],
-          ),
-        )
-      );
-    };
-    for (const label of spotLabels(spots, zoom, pointsPerUnit).filter(
-      fitsItsGround,
-    )) {
-      board.offer(label, spotSpacing(zoom));
-    }
-    for (const label of wayLabels(ways, zoom, pointsPerUnit)) {
-      if (fitsItsGround(label)) {
-        board.offer(label, WAY_SPACING[zoom]);
+    const offerAll = (labels: Iterable<Label>, spacing: Spacing) => {
+      for (const label of labels) {
+        if (fitsItsGround(label, zoom, ground)) {
+          board.offer(label, spacing);
+        }
       }
-    }
+    };
+    offerAll(spotLabels(spots, zoom, pointsPerUnit), spotSpacing(zoom));
+    offerAll(wayLabels(ways, zoom, pointsPerUnit), WAY_SPACING[zoom]);
     return board.labels;
   };
 }

@@ -1,5 +1,4 @@
 import type {LabelKind, MapLayer} from '../../../src/core/map';
-import {COVER} from '../ground';
 import type {SpotKind} from '../schema';
 import type {Spacing} from './labelBoard';
 
@@ -12,7 +11,7 @@ export const SPOT_RULES: Record<
   town: {kind: 'place', from: 11, to: 14},
   district: {kind: 'place', from: 11, to: 14},
   neighbourhood: {kind: 'place', from: 12, to: 14},
-  island: {kind: 'place', from: 13, to: 14},
+  island: {kind: 'place', from: 12, to: 14},
   water: {kind: 'water', from: 11, to: 18},
   park: {kind: 'park', from: 13, to: 18},
 };
@@ -27,12 +26,6 @@ export const WAY_RULES: readonly {layer: MapLayer; from: number}[] = [
   {layer: 'bikePath', from: 16},
   {layer: 'path', from: 17},
 ];
-
-/** A park or a river is named once it is large enough to hold its name. */
-export const GROUNDS: Partial<Record<LabelKind, number[]>> = {
-  park: [COVER.park, COVER.water],
-  water: [COVER.water],
-};
 
 /** Paths that only repeat the name of the street beside them. */
 export const UNHELPFUL_NAME =
@@ -53,5 +46,5 @@ export const WAY_SPACING: Record<number, Spacing> = {
   15: {margin: 7, repeat: 240},
   16: {margin: 7, repeat: 220},
   17: {margin: 7, repeat: 200},
-  18: {margin: 7, repeat: 220},
+  18: {margin: 7, repeat: 160},
 };
