@@ -15,6 +15,7 @@
     margin: var(--margin) 0 0 round(50vw - 360px, 1px);
     transform: translateX(0);
     border-radius: var(--radius);
+    background: #0b0c14;
     box-shadow:
       0 0 0 9px #0b0c14,
       0 0 0 11px #55586b,

@@ -71,10 +71,13 @@ export function drawTown({ways, squares}: TownPlan): Feature[] {
     ...[island.shore, ...parkDrives, ...squares].map(ring =>
       area('landuse', 'park', ring),
     ),
-    ...woods.map(wood => area('landuse', 'wood', wood)),
+    ...woods.map(wood => area('landuse', 'nature_reserve', wood)),
     ...ways.map(road),
     ...[...neighbourhoods, island].map(({name, centre}) =>
       label('places', 'neighbourhood', name, centre),
+    ),
+    ...largeParks.map(({name, centre: [x, y]}) =>
+      label('pois', 'park', name, [x, y + 260]),
     ),
     label('water', 'bay', 'Sprocket Bay', [400, -3050]),
     label('water', 'river', 'Chain River', [610, 200]),

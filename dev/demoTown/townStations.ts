@@ -45,10 +45,12 @@ function spreadOut(corners: Corner[], random: () => number): Corner[] {
 
 /** A count that rises to `most` and falls to rest at 0, every hour or two. */
 function tide(most: number, random: () => number): (nowS: number) => number {
-  const periodS = 3600 * (1 + random());
+  const periodMin = 60 * (1 + random());
   const phase = random();
   return nowS => {
-    const wave = Math.sin(2 * Math.PI * (nowS / periodS + phase));
+    const wave = Math.sin(
+      2 * Math.PI * (Math.floor(nowS / 60) / periodMin + phase),
+    );
     return Math.round((most * (1 + wave)) / 2);
   };
 }
