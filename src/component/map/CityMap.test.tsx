@@ -1,3 +1,4 @@
+import {NavigationContainer} from '@react-navigation/native';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {createRef} from 'react';
 import {newYork} from '../../configs/city';
@@ -24,15 +25,17 @@ const tiles = () =>
 
 const map = props => (
   <ServicesContext value={services}>
-    <CityMap
-      opening={[centre]}
-      insets={{top: 0, bottom: 0}}
-      stations={[station('a', 1), station('b', 2)]}
-      featuredIds={[]}
-      dimmed={false}
-      rider={null}
-      {...props}
-    />
+    <NavigationContainer>
+      <CityMap
+        opening={[centre]}
+        insets={{top: 0, bottom: 0}}
+        stations={[station('a', 1), station('b', 2)]}
+        featuredIds={[]}
+        dimmed={false}
+        rider={null}
+        {...props}
+      />
+    </NavigationContainer>
   </ServicesContext>
 );
 

@@ -7,8 +7,7 @@ import {clearCentre, toWorld} from '../../core/map/view';
 import {useServices} from '../../hooks/useServices';
 import {useThemeName} from '../ThemeProvider';
 import {useRig} from './camera/rig';
-import {useMoves} from './camera/useMoves';
-import {useScene} from './camera/useScene';
+import {useCamera} from './camera/useCamera';
 import {MapCredit} from './MapCredit';
 import {MapFault} from './MapFault';
 import {MapPicture} from './MapPicture';
@@ -29,8 +28,7 @@ export function CityMap(props: CityMapProps) {
   );
 
   const rig = useRig(useServices().city.bounds);
-  const scene = useScene(rig, viewport);
-  const ask = useMoves(rig, viewport, props);
+  const {scene, ask} = useCamera(rig, viewport, props);
   const isDrawn = !covered && !hasCrashed;
   const {stage, isComplete, isDamaged} = useTileStage(isDrawn ? scene : null);
 

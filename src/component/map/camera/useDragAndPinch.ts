@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {useReducedMotion, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -7,6 +7,7 @@ import {
   keepOverCity,
   sharpSpan,
   zoomAbout,
+  type Camera,
   type ScreenPoint,
   type Viewport,
 } from '../../../core/map/view';
@@ -29,18 +30,44 @@ export function useDragAndPinch(
 ) {
   const isMotionReduced = useReducedMotion();
   const isGliding = useSharedValue(false);
+  const unshown = useSharedValue<Camera | null>(null);
   const focus = useSharedValue<ScreenPoint | null>(null);
+
+  // A gesture that is unmounted halfway never hears of its end.
+  useEffect(
+    () => () => {
+      rig.isDragged.set(false);
+      rig.isPinched.set(false);
+    },
+    [rig],
+  );
 
   return useMemo(() => {
     const {camera, goal, isDragged, isPinched, city} = rig;
 
+    const latest = () => {
+      'worklet';
+      return unshown.get() ?? camera.get();
+    };
+    const show = () => {
+      'worklet';
+      if (unshown.get()) {
+        jump(rig, latest());
+        unshown.set(null);
+      }
+    };
+    // Two fingers send several events a frame, and each zoom moves every pin.
+    const steer = (to: Camera) => {
+      'worklet';
+      if (!unshown.get()) {
+        requestAnimationFrame(show);
+      }
+      unshown.set(to);
+    };
     const zoomTo = (span: number, spot: ScreenPoint) => {
       'worklet';
-      if (span !== camera.get().span) {
-        jump(
-          rig,
-          keepOverCity(zoomAbout(camera.get(), spot, span), viewport, city),
-        );
+      if (span !== latest().span) {
+        steer(keepOverCity(zoomAbout(latest(), spot, span), viewport, city));
       }
     };
 
@@ -56,14 +83,15 @@ export function useDragAndPinch(
       })
       .onStart(({x, y}) => {
         // A flight that is caught halfway is between sharp zooms.
-        zoomTo(sharpSpan(camera.get().span), {x, y});
+        zoomTo(sharpSpan(latest().span), {x, y});
         isDragged.set(true);
         scheduleOnRN(onGrab);
       })
       .onChange(({changeX: x, changeY: y}) => {
-        jump(rig, dragBy(camera.get(), {x, y}, viewport, city));
+        steer(dragBy(latest(), {x, y}, viewport, city));
       })
       .onEnd(({velocityX, velocityY}, wasReleased) => {
+        show();
         const speed = Math.hypot(velocityX, velocityY);
         // Fingers leave a pinch one by one, which would read as a fling.
         const isFling = wasReleased && speed > FLING.slowest && !focus.get();
@@ -85,17 +113,18 @@ export function useDragAndPinch(
       .onChange(({focalX: x, focalY: y, scaleChange, numberOfPointers}) => {
         if (numberOfPointers > 1 && scaleChange > 0) {
           focus.set({x, y});
-          zoomTo(camera.get().span / scaleChange, {x, y});
+          zoomTo(latest().span / scaleChange, {x, y});
         }
       })
       .onEnd(() => {
         const spot = focus.get();
         if (spot) {
-          zoomTo(sharpSpan(camera.get().span), spot);
+          zoomTo(sharpSpan(latest().span), spot);
         }
+        show();
         isPinched.set(false);
       });
 
     return Gesture.Simultaneous(drag, pinch);
-  }, [focus, isGliding, isMotionReduced, onGrab, rig, viewport]);
+  }, [focus, isGliding, isMotionReduced, onGrab, rig, unshown, viewport]);
 }

@@ -1,7 +1,7 @@
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useAnimatedReaction, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import type {Scene, Viewport} from '../../../core/map/view';
+import type {Motion, Scene, Viewport} from '../../../core/map/view';
 import type {Rig} from './rig';
 
 type Look = Omit<Scene, 'viewport'>;
@@ -27,7 +27,7 @@ function isNews(look: Look, last: Look | null): boolean {
 export function useScene(
   {camera, goal, isDragged, isPinched}: Rig,
   viewport: Viewport | null,
-): Scene | null {
+) {
   const [look, setLook] = useState<Look | null>(null);
   const reported = useSharedValue<Look | null>(null);
 
@@ -51,8 +51,18 @@ export function useScene(
     },
   );
 
-  return useMemo(
+  /** Marks the map as moving at once, frames before the UI thread says so. */
+  const expectMotion = useCallback(
+    (motion: Motion) => {
+      setLook(last => last && {...last, motion});
+      reported.set(null);
+    },
+    [reported],
+  );
+
+  const scene = useMemo(
     () => look && viewport && {...look, viewport},
     [look, viewport],
   );
+  return {scene, expectMotion};
 }

@@ -27,7 +27,7 @@ export interface MarkerSource {
 /** From this zoom up nothing is clustered, and paid stations show counts. */
 export const STREET_ZOOM = 15;
 /** Points past the screen's edge in which markers and lines wait, drawn. */
-export const OFFSCREEN_MARGIN = 90;
+export const OFFSCREEN_MARGIN = 76;
 const COUNTED_STATIONS = 30;
 
 function boundsOf({left, top, right, bottom}: Box): Bounds {
@@ -78,7 +78,10 @@ export function createMarkerSource(
 
   return {
     markersAround(camera, viewport) {
-      const box = boxInView(camera, viewport, OFFSCREEN_MARGIN);
+      // The strip under the card serves as the bottom margin.
+      const height =
+        viewport.height - Math.min(viewport.bottom, OFFSCREEN_MARGIN);
+      const box = boxInView(camera, {...viewport, height}, OFFSCREEN_MARGIN);
       // By half zooms, or clusters would reach twice as far as they need to.
       const zoom = Math.floor(zoomAt(camera.span) * 2) / 2;
       return zoom >= STREET_ZOOM

@@ -5,7 +5,6 @@ import {
   useRef,
   useState,
 } from 'react';
-import {scheduleOnUI} from 'react-native-worklets';
 import {MIN_ZOOM} from '../../../core/map';
 import {
   cameraAt,
@@ -21,6 +20,7 @@ import {
 import {useServices} from '../../../hooks/useServices';
 import type {CityMapProps} from '../mapProps';
 import {fly, jump, type Rig} from './rig';
+import {useScene} from './useScene';
 
 const FLIGHT_MS = 320;
 
@@ -28,14 +28,16 @@ const FLIGHT_MS = 320;
  * Opens the map and runs its handle. Moves wait for the next render, so they
  * see insets that were set with them, and none is lost before the map opens.
  */
-export function useMoves(
+export function useCamera(
   rig: Rig,
   viewport: Viewport | null,
   {ref, opening}: CityMapProps,
-): (move: Move) => void {
+) {
   const {city} = useServices();
+  const {scene, expectMotion} = useScene(rig, viewport);
+  const seen = scene?.camera;
   const waiting = useRef<Move[]>([]);
-  const hasOpened = useRef(false);
+  const lastOrder = useRef<{to: Camera; seen?: Camera}>(null);
   const [asked, setAsked] = useState(0);
 
   const ask = useCallback((move: Move) => {
@@ -62,22 +64,27 @@ export function useMoves(
       const to = move(from, viewport);
       return to === from ? from : keepOverCity(to, viewport, rig.city);
     };
-    if (!hasOpened.current && opening) {
-      hasOpened.current = true;
+    const last = lastOrder.current;
+    if (!last && opening) {
       const moves = [frameMove(opening, city), ...waiting.current.splice(0)];
-      scheduleOnUI(
-        jump,
-        rig,
-        moves.reduce(follow, cameraAt(city.centre, MIN_ZOOM, viewport)),
+      const to = moves.reduce(
+        follow,
+        cameraAt(city.centre, MIN_ZOOM, viewport),
       );
-    } else if (hasOpened.current && waiting.current.length > 0) {
-      const from = rig.goal.get() ?? rig.camera.get();
+      lastOrder.current = {to, seen};
+      jump(rig, to);
+    } else if (last && waiting.current.length > 0) {
+      // Until the UI thread has reported, it may not have had the last order.
+      const from =
+        last.seen === seen ? last.to : (rig.goal.get() ?? rig.camera.get());
       const to = waiting.current.splice(0).reduce(follow, from);
       if (to !== from && !rig.isDragged.get() && !rig.isPinched.get()) {
-        scheduleOnUI(fly, rig, to, FLIGHT_MS);
+        lastOrder.current = {to, seen};
+        expectMotion(to.span === from.span ? 'panning' : 'zooming');
+        fly(rig, to, FLIGHT_MS);
       }
     }
-  }, [asked, city, opening, rig, viewport]);
+  }, [asked, city, expectMotion, opening, rig, seen, viewport]);
 
-  return ask;
+  return {scene, ask};
 }
