@@ -1,15 +1,26 @@
 import assert from 'node:assert/strict';
-import {devDependencies} from '../../package.json';
+import {readFileSync} from 'node:fs';
 
 const ROOT_FILES = ['App.tsx', 'app.json', 'package.json'];
 
+/** The lock file marks what only development needs, however indirectly. */
+function devOnlyFolders(): string[] {
+  const {
+    packages,
+  }: {packages: Record<string, {dev?: boolean; devOptional?: boolean}>} =
+    JSON.parse(readFileSync('package-lock.json', 'utf8'));
+  return Object.entries(packages)
+    .filter(([, {dev, devOptional}]) => dev || devOptional)
+    .map(([folder]) => `${folder}/`);
+}
+
 /** Allows only the app, so dev/, test/, tools/, bench/ and its peers all fail. */
 export function checkSources(sources: string[], entry: string, cityId: string) {
+  const devOnly = devOnlyFolders();
+
   function belongs(source: string): boolean {
     if (source.startsWith('node_modules/')) {
-      return !Object.keys(devDependencies).some(name =>
-        source.startsWith(`node_modules/${name}/`),
-      );
+      return !devOnly.some(folder => source.startsWith(folder));
     }
     return (
       source === entry ||
