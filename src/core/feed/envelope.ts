@@ -11,12 +11,12 @@ interface Envelope {
   ttl: number;
 }
 
+const BYTE_ORDER_MARK = '\ufeff';
 const BARE_STATION_ID = /("station_id"\s*:\s*)(\d+)(?=\s*[,}])/g;
 
 function parse(text: string): unknown {
   try {
-    // Trimming also drops a byte-order mark.
-    return JSON.parse(text.trimStart());
+    return JSON.parse(text[0] === BYTE_ORDER_MARK ? text.slice(1) : text);
   } catch {
     throw new FeedError('unreadable');
   }

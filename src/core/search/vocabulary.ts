@@ -54,7 +54,7 @@ const ALIASES = [
   },
 ] as const;
 
-export const ORDINAL_ENDING = '(?:st|nd|rd|th)?';
+const ORDINAL_ENDING = '(?:st|nd|rd|th)?';
 
 export function meaningOfNumber(number: number): Meaning {
   const spelt = number >= 1 && number < 100 ? spellingsOf(number) : [];
