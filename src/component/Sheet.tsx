@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {
   StyleSheet,
   View,
@@ -14,10 +14,13 @@ import {layout} from './layout';
 import {usePalette} from './ThemeProvider';
 
 interface SheetProps extends Omit<BottomSheetProps, 'children'> {
+  ref?: Ref<SheetControls>;
   children: ReactNode;
   onContentLayout?: (event: LayoutChangeEvent) => void;
   testID: string;
 }
+
+export type SheetControls = BottomSheet;
 
 export const SHEET_HANDLE_HEIGHT = 22;
 

@@ -16,6 +16,7 @@ interface StationSummaryProps {
   station: LiveStation | null;
   /** The lines under the title. */
   children: ReactNode;
+  footnote?: ReactNode;
 }
 
 /** The face of a list card: the station's marker, its name, and its status. */
@@ -23,6 +24,7 @@ export function StationSummary({
   title,
   station,
   children,
+  footnote,
 }: StationSummaryProps) {
   const text = useText();
   const {stale} = useFeedHealth();
@@ -45,13 +47,12 @@ export function StationSummary({
         </View>
       )}
       <View style={layout.fill}>
-        <View style={[layout.wrappingRow, styles.heading]}>
-          <Squeezable downTo={100}>
-            <AppText variant="strong">{title}</AppText>
-          </Squeezable>
+        <AppText variant="strong">{title}</AppText>
+        <View style={[layout.wrappingRow, styles.details]}>
+          <Squeezable downTo={120}>{children}</Squeezable>
           {station && <StatusTag station={station} />}
         </View>
-        {children}
+        {footnote}
       </View>
     </View>
   );
@@ -60,5 +61,5 @@ export function StationSummary({
 const styles = StyleSheet.create({
   marker: {width: 52, alignItems: 'center'},
   dimmed: {opacity: 0.65},
-  heading: {columnGap: space.sm},
+  details: {columnGap: space.sm, rowGap: space.xs},
 });

@@ -19,14 +19,28 @@ export function* nearestFirst<Place extends LatLon>(
   from: LatLon,
   places: readonly Place[],
 ): Generator<Place, void> {
+  const keys = new Float64Array(places.length);
+  let nearest = 0;
+  for (let i = 0; i < places.length; i++) {
+    const {lat, lon} = places[i];
+    const north = lat - from.lat;
+    const east =
+      (lon - from.lon) * Math.cos((lat + from.lat) * HALF_RADIAN_PER_DEGREE);
+    keys[i] = north * north + east * east;
+    if (keys[i] < keys[nearest]) {
+      nearest = i;
+    }
+  }
+  // Most callers stop here, before any queue is filled.
+  if (places.length > 0) {
+    yield places[nearest];
+  }
+
   const queue = new FlatQueue<Place>();
   for (let i = 0; i < places.length; i++) {
-    const place = places[i];
-    const north = place.lat - from.lat;
-    const east =
-      (place.lon - from.lon) *
-      Math.cos((place.lat + from.lat) * HALF_RADIAN_PER_DEGREE);
-    queue.push(place, north * north + east * east);
+    if (i !== nearest) {
+      queue.push(places[i], keys[i]);
+    }
   }
   for (let place = queue.pop(); place; place = queue.pop()) {
     yield place;

@@ -7,6 +7,7 @@ export const route = {
   legDone: 'Done',
   category: {free: 'free', paid: 'paid', none: 'none to rent'},
   steps: 'Steps',
+  stepsHint: 'Shows all the steps',
   inDistance: (distance: string) => `In ${distance}`,
   forDistance: (distance: string) => `For ${distance}`,
   stop: {

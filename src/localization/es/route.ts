@@ -9,6 +9,7 @@ export const route: typeof english = {
   legDone: 'Hecho',
   category: {free: 'gratis', paid: 'de pago', none: 'ninguna disponible'},
   steps: 'Indicaciones',
+  stepsHint: 'Muestra todas las indicaciones',
   inDistance: distance => `En ${distance}`,
   forDistance: distance => `Durante ${distance}`,
   stop: {

@@ -64,6 +64,7 @@ export function MapScreen() {
         ref={map}
         covered={isOnTrip}
         opening={opening}
+        closestFrameZoom={STREET_ZOOM}
         insets={insets}
         {...markers}
         rider={point}

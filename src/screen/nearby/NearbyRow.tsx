@@ -1,11 +1,12 @@
 import {memo} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {AppText} from '../../component/AppText';
 import {Card} from '../../component/Card';
 import {useText} from '../../component/LanguageProvider';
 import {OutlookNote} from '../../component/OutlookNote';
 import {StationSummary} from '../../component/StationSummary';
 import {Touchable} from '../../component/Touchable';
+import {space} from '../../constant';
 import {straightWalk, type LatLon} from '../../core/geo';
 import type {Reach} from '../../core/routing';
 import type {LiveStation} from '../../core/stations';
@@ -36,6 +37,8 @@ export const NearbyRow = memo(
         ? line && distanceText(line.distanceM)
         : text.walk(formatDuration(walkS));
 
+    const place = joinFacts(label !== station.name && label, neighbourhood);
+
     function open() {
       Keyboard.dismiss();
       showOnMap(station.id);
@@ -43,26 +46,34 @@ export const NearbyRow = memo(
 
     return (
       <Touchable testID="nearby-row" onPress={open}>
-        <Card>
-          <StationSummary title={station.name} station={station}>
-            <AppText variant="caption" tone="muted">
-              {joinFacts(
-                label !== station.name && label,
-                howFar,
-                text.classic(station.classic),
-                neighbourhood,
-              )}
-            </AppText>
-            {cutOffText ? (
-              <AppText variant="caption" tone="danger">
-                {cutOffText}
+        <Card style={styles.card}>
+          <StationSummary
+            title={station.name}
+            station={station}
+            footnote={
+              cutOffText ? (
+                <AppText variant="caption" tone="danger">
+                  {cutOffText}
+                </AppText>
+              ) : (
+                <OutlookNote compact station={station} secondsAway={walkS} />
+              )
+            }>
+            {place !== '' && (
+              <AppText variant="caption" tone="muted">
+                {place}
               </AppText>
-            ) : (
-              <OutlookNote compact station={station} secondsAway={walkS} />
             )}
+            <AppText variant="caption" tone="muted">
+              {joinFacts(howFar, text.classic(station.classic))}
+            </AppText>
           </StationSummary>
         </Card>
       </Touchable>
     );
   },
 );
+
+const styles = StyleSheet.create({
+  card: {paddingVertical: space.md, paddingLeft: space.md},
+});

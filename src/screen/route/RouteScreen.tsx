@@ -1,12 +1,16 @@
 import {useRoute, type RouteProp} from '@react-navigation/native';
-import {useEffect, useMemo} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {View} from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {layout} from '../../component/layout';
-import {Sheet, SHEET_HANDLE_HEIGHT} from '../../component/Sheet';
+import {
+  Sheet,
+  SHEET_HANDLE_HEIGHT,
+  type SheetControls,
+} from '../../component/Sheet';
 import {space} from '../../constant';
 import {currentLeg} from '../../core/trip';
 import {useBoard} from '../../hooks/feed';
@@ -24,6 +28,7 @@ import {TripOverlay} from './overlay/TripOverlay';
 
 const USUAL_SUMMARY_HEIGHT = 200;
 const USUAL_OVERLAY_HEIGHT = 90;
+const GLIMPSE_OF_STEPS = 96;
 const MOST_OF_SCREEN_AT_REST = 0.46;
 
 export function RouteScreen() {
@@ -40,6 +45,7 @@ export function RouteScreen() {
     [isUnderWay, display],
   );
 
+  const panel = useRef<SheetControls>(null);
   const safeArea = useSafeAreaInsets();
   const {height} = useSafeAreaFrame();
   const [top, onOverlayLayout] = useMeasuredHeight(
@@ -49,7 +55,10 @@ export function RouteScreen() {
     useMeasuredHeight(USUAL_SUMMARY_HEIGHT);
   const fullHeight = height - safeArea.top - space.md;
   const bottom = Math.min(
-    SHEET_HANDLE_HEIGHT + summaryHeight + space.md + safeArea.bottom,
+    SHEET_HANDLE_HEIGHT +
+      summaryHeight +
+      (isUnderWay ? GLIMPSE_OF_STEPS : space.xl) +
+      safeArea.bottom,
     isUnderWay ? Math.round(height * MOST_OF_SCREEN_AT_REST) : Infinity,
     height - top - space.sm,
   );
@@ -72,10 +81,12 @@ export function RouteScreen() {
           trip={trip}
           board={board}
           onSwitch={controls.switchTo}
+          onShowSteps={() => panel.current?.expand()}
           onLayout={onOverlayLayout}
         />
       )}
       <Sheet
+        ref={panel}
         testID="route-panel"
         enableDynamicSizing={false}
         snapPoints={snapPoints}>

@@ -68,6 +68,7 @@ export function TripMap({target, trip, insets, height}: TripMapProps) {
       <CityMap
         ref={map}
         opening={point ? [point, target] : [target]}
+        closestFrameZoom={FOLLOWING_ZOOM}
         insets={insets}
         stations={stations}
         featuredIds={featuredIds}

@@ -4,30 +4,36 @@ import {Card} from '../../../component/Card';
 import {Glyph} from '../../../component/Glyph';
 import {useText} from '../../../component/LanguageProvider';
 import {layout} from '../../../component/layout';
+import {Touchable} from '../../../component/Touchable';
 import {space} from '../../../constant';
-import {currentStep, type Leg} from '../../../core/trip';
+import {currentStep, type Leg, type Trip} from '../../../core/trip';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useDistanceText} from '../../../hooks/useDistanceText';
 import {maneuverGlyphs} from '../maneuverGlyphs';
 
 interface NextStepProps {
-  leg: Leg;
-  shareDone: number;
+  trip: Trip;
+  onPress: () => void;
 }
 
 const SETTING_OFF_M = 15;
 const TURN_IS_NEAR_M = 40;
 
 /** Which way to set off, and from then on the turn that comes next. */
-export function NextStep({leg, shareDone}: NextStepProps) {
+export function NextStep({
+  trip: {legs, legIndex, shareDone},
+  onPress,
+}: NextStepProps) {
   const text = useText();
   const distanceText = useDistanceText();
+  const leg = legs[legIndex];
   const {index, leftM} = currentStep(leg, shareDone);
   const isSettingOff = index === 0 && leg.distanceM * shareDone < SETTING_OFF_M;
   const step = leg.steps.at(isSettingOff ? 0 : index + 1);
-  const instruction = step
-    ? text.describeStep(step)
-    : text.route.stop[leg.stop](leg.to.name);
+  const atStop = ({stop, to}: Leg) => text.route.stop[stop](to.name);
+  const instruction = step ? text.describeStep(step) : atStop(leg);
+  // A leg ends as its stop comes near, with the unlocking or docking still to do.
+  const chore = isSettingOff && legIndex > 0 && atStop(legs[legIndex - 1]);
   const howFar = (metres: number) =>
     text.route[isSettingOff ? 'forDistance' : 'inDistance'](
       distanceText(metres),
@@ -38,25 +44,35 @@ export function NextStep({leg, shareDone}: NextStepProps) {
     leg.steps.at(index)?.distanceM ?? leg.distanceM,
     leftM > TURN_IS_NEAR_M ? Infinity : TURN_IS_NEAR_M,
   );
-  useAnnouncement(`${howFar(spokenM)}, ${instruction}`);
+  useAnnouncement(
+    [chore, howFar(spokenM), instruction].filter(Boolean).join(', '),
+  );
 
   return (
-    <Card
+    <Touchable
       testID="next-step"
-      accessible
-      style={[layout.row, layout.floating, styles.card]}>
-      <Glyph
-        name={step ? maneuverGlyphs[step.maneuver] : 'flag'}
-        tone="accentInk"
-        size={28}
-      />
-      <View style={layout.fill}>
-        <AppText variant="caption" tone="muted">
-          {howFar(leftM)}
-        </AppText>
-        <AppText variant="strong">{instruction}</AppText>
-      </View>
-    </Card>
+      accessibilityHint={text.route.stepsHint}
+      onPress={onPress}>
+      <Card style={[layout.row, layout.floating, styles.card]}>
+        <Glyph
+          name={step && !chore ? maneuverGlyphs[step.maneuver] : 'flag'}
+          tone="accentInk"
+          size={28}
+        />
+        <View style={layout.fill}>
+          {chore ? (
+            <AppText variant="strong">{chore}</AppText>
+          ) : (
+            <AppText variant="caption" tone="muted">
+              {howFar(leftM)}
+            </AppText>
+          )}
+          <AppText variant={chore ? 'caption' : 'strong'}>
+            {instruction}
+          </AppText>
+        </View>
+      </Card>
+    </Touchable>
   );
 }
 

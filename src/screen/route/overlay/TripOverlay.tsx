@@ -11,6 +11,7 @@ interface TripOverlayProps {
   trip: Trip;
   board: StationBoard;
   onSwitch: (plan: RoutePlan) => void;
+  onShowSteps: () => void;
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
@@ -18,9 +19,9 @@ export function TripOverlay({
   trip,
   board,
   onSwitch,
+  onShowSteps,
   onLayout,
 }: TripOverlayProps) {
-  const leg = currentLeg(trip);
   return (
     <MapOverlay onLayout={onLayout} style={styles.overlay}>
       <ScrollView
@@ -28,7 +29,7 @@ export function TripOverlay({
         style={styles.scroller}
         contentContainerStyle={styles.notices}>
         <TripWarning trip={trip} board={board} onSwitch={onSwitch} />
-        {leg && <NextStep leg={leg} shareDone={trip.shareDone} />}
+        {currentLeg(trip) && <NextStep trip={trip} onPress={onShowSteps} />}
         <FreshnessBanner />
       </ScrollView>
     </MapOverlay>
