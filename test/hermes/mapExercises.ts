@@ -7,7 +7,7 @@ import {
 import {
   cameraAt,
   createMarkerSource,
-  createTileStage,
+  createStage,
   cutLine,
   frameMove,
   markerAt,
@@ -75,11 +75,11 @@ export const mapView: Exercise = async (town, check) => {
     featured,
   );
 
-  const stage = createTileStage(createTileReader(town.pack.tiles), work =>
+  const stage = createStage(createTileReader(town.pack.tiles), work =>
     setTimeout(work, 0),
   );
   await new Promise<void>(resolve => {
-    stage.subscribe(() => stage.state().finished && resolve());
+    stage.subscribe(() => stage.state().complete && resolve());
     stage.show({camera, viewport, motion: 'resting'});
   });
   check('fills the screen with tiles', stage.state().damaged, false);
