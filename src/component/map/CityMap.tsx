@@ -2,18 +2,19 @@ import {useEffect, useEffectEvent, useMemo, useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
 import {mapStyles} from '../../constant/mapStyle';
-import {unproject} from '../../core/map';
-import {clearCentre, toWorld} from '../../core/map/view';
+import {createTileReader, unproject} from '../../core/map';
+import {clearCentre, createStage, toWorld} from '../../core/map/view';
 import {useServices} from '../../hooks/useServices';
 import {useThemeName} from '../ThemeProvider';
 import {useRig} from './camera/rig';
-import {useCamera} from './camera/useCamera';
+import {useLooks} from './camera/useLooks';
+import {useMoves} from './camera/useMoves';
 import {MapCredit} from './MapCredit';
 import {MapFault} from './MapFault';
 import {MapPicture} from './MapPicture';
 import type {CityMapProps} from './mapProps';
 import {inBrowser} from './pixels';
-import {useTileStage} from './useTileStage';
+import {useStaged} from './useStaged';
 
 export function CityMap(props: CityMapProps) {
   const {covered, onRest} = props;
@@ -27,13 +28,21 @@ export function CityMap(props: CityMapProps) {
     [width, height, top, bottom],
   );
 
-  const rig = useRig(useServices().city.bounds);
-  const {scene, ask} = useCamera(rig, viewport, props);
+  const {city, pack} = useServices();
+  const rig = useRig(city.bounds);
+  const stage = useMemo(
+    () => createStage(createTileReader(pack.tiles), requestAnimationFrame),
+    [pack],
+  );
   const isDrawn = !covered && !hasCrashed;
-  const {stage, isComplete, isDamaged} = useTileStage(isDrawn ? scene : null);
+  const looks = useLooks(rig, stage, isDrawn ? viewport : null);
+  const ask = useMoves(rig, looks, viewport, props);
+  const isOpen = useStaged(stage, state => state.overlay !== null);
+  const isComplete = useStaged(stage, state => state.complete);
+  const isDamaged = useStaged(stage, state => state.damaged);
 
   // Not on a change of insets: a card that follows the centre would then loop.
-  const restingCamera = scene?.motion === 'resting' ? scene.camera : null;
+  const restingCamera = useStaged(stage, state => state.lastRest?.camera);
   const reportRest = useEffectEvent(() => {
     if (restingCamera && viewport) {
       onRest?.(unproject(toWorld(restingCamera, clearCentre(viewport))));
@@ -60,12 +69,12 @@ export function CityMap(props: CityMapProps) {
       aria-busy={isDrawn && !isComplete}
       onLayout={measure}
       style={[styles.map, {backgroundColor: land}]}>
-      {isDrawn && scene && (
+      {isOpen && viewport && (
         <ErrorBoundary fallback={null} onError={() => setHasCrashed(true)}>
           <MapPicture
             map={props}
             rig={rig}
-            scene={scene}
+            viewport={viewport}
             stage={stage}
             ask={ask}
           />

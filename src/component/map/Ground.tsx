@@ -1,12 +1,14 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import {spanAt, STREET_ZOOM, toScreen} from '../../core/map/view';
+import {spanAt, STREET_ZOOM, toScreen, type Stage} from '../../core/map/view';
 import type {Rig} from './camera/rig';
 import {inBrowser, toWholePixels} from './pixels';
+import {useStaged} from './useStaged';
 
 interface GroundProps {
   rig: Rig;
+  stage: Stage;
   children: ReactNode;
 }
 
@@ -21,7 +23,8 @@ interface SheetProps {
 const GROUND_SPAN = spanAt(STREET_ZOOM);
 
 /** The one view that moves and scales everything that lies on the ground. */
-export function Ground({rig: {camera, origin}, children}: GroundProps) {
+export function Ground({rig: {camera, origin}, stage, children}: GroundProps) {
+  const isComplete = useStaged(stage, state => state.complete);
   const following = useAnimatedStyle(() => {
     const {x, y} = toScreen(camera.get(), origin);
     return {
@@ -33,7 +36,14 @@ export function Ground({rig: {camera, origin}, children}: GroundProps) {
     };
   });
   return (
-    <Animated.View aria-hidden style={[styles.layer, styles.ground, following]}>
+    <Animated.View
+      aria-hidden
+      style={[
+        styles.layer,
+        styles.ground,
+        !isComplete && styles.moving,
+        following,
+      ]}>
       {children}
     </Animated.View>
   );
@@ -50,5 +60,7 @@ export function Sheet({span, children}: SheetProps) {
 
 const styles = StyleSheet.create({
   layer: {...StyleSheet.absoluteFill, transformOrigin: 'left top'},
-  ground: {pointerEvents: 'none', ...inBrowser({willChange: 'transform'})},
+  ground: {pointerEvents: 'none'},
+  // Left on at rest, it would keep tiles at the scale of their first frame.
+  moving: inBrowser({willChange: 'transform'}),
 });

@@ -9,16 +9,17 @@ import {
   overlaps,
   toScreen,
   type LinePiece,
-  type Scene,
+  type Stage,
 } from '../../core/map/view';
 import {usePalette} from '../ThemeProvider';
 import {Sheet} from './Ground';
 import type {MapLine} from './mapProps';
 import {inBrowser} from './pixels';
+import {useStaged} from './useStaged';
 
 interface LinesProps {
   lines: readonly MapLine[];
-  scene: Scene;
+  stage: Stage;
   origin: WorldPoint;
 }
 
@@ -39,20 +40,26 @@ const DOTS = [0.01, DOT_SPACING - 0.01];
 
 export const Lines = memo(function LinesView({
   lines,
-  scene,
+  stage,
   origin,
 }: LinesProps) {
-  const {span} = scene.camera;
+  const scene = useStaged(stage, state => state.overlay);
+  const span = scene?.camera.span;
   const pieces = useMemo(
     () =>
-      lines.flatMap(({kind, points}) =>
-        cutLine(points.map(project), PIECE_POINTS * span).map(piece => ({
-          kind,
-          piece,
-        })),
-      ),
+      span
+        ? lines.flatMap(({kind, points}) =>
+            cutLine(points.map(project), PIECE_POINTS * span).map(piece => ({
+              kind,
+              piece,
+            })),
+          )
+        : [],
     [lines, span],
   );
+  if (!span) {
+    return null;
+  }
   const view = boxInView(scene.camera, scene.viewport, OFFSCREEN_MARGIN);
   return (
     <Sheet key={span} span={span}>
@@ -116,5 +123,5 @@ const Piece = memo(function PieceView({
 });
 
 const styles = StyleSheet.create({
-  piece: {position: 'absolute', ...inBrowser({willChange: 'transform'})},
+  piece: {position: 'absolute', ...inBrowser({backfaceVisibility: 'hidden'})},
 });

@@ -1,7 +1,12 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import type {Move, Scene, TileStage} from '../../core/map/view';
+import {
+  createMarkerSource,
+  type Move,
+  type Stage,
+  type Viewport,
+} from '../../core/map/view';
 import type {Rig} from './camera/rig';
 import {useDragAndPinch} from './camera/useDragAndPinch';
 import {usePresses} from './camera/usePresses';
@@ -12,28 +17,28 @@ import {Markers} from './marker/Markers';
 import {Pinboard} from './marker/Pin';
 import {RiderPin} from './marker/RiderPin';
 import {StopPin} from './marker/StopPin';
-import {useMarkers} from './marker/useMarkers';
 import {Tiles} from './Tiles';
-import {useOverlayScene} from './useOverlayScene';
 import {useStableCallback} from './useStableCallback';
 
 interface MapPictureProps {
   map: CityMapProps;
   rig: Rig;
-  scene: Scene;
-  stage: TileStage;
+  viewport: Viewport;
+  stage: Stage;
   ask: (move: Move) => void;
 }
 
 /** Everything that is drawn once the map has opened, and the gestures on it. */
-export function MapPicture({map, rig, scene, stage, ask}: MapPictureProps) {
-  const {lines, stops, rider, dimmed} = map;
-  const overlayScene = useOverlayScene(scene, stage);
-  const {markers, countedIds} = useMarkers(overlayScene, map);
+export function MapPicture({map, rig, viewport, stage, ask}: MapPictureProps) {
+  const {stations, featuredIds, lines, stops, rider, dimmed} = map;
+  const source = useMemo(
+    () => createMarkerSource(stations, featuredIds),
+    [stations, featuredIds],
+  );
   const openStation = useStableCallback(map.onStationPress);
   const onGrab = useStableCallback(map.onGrab);
-  const dragAndPinch = useDragAndPinch(rig, scene.viewport, onGrab);
-  const {presses, openCluster} = usePresses(rig, markers, ask, map);
+  const dragAndPinch = useDragAndPinch(rig, viewport, onGrab);
+  const {presses, openCluster} = usePresses(rig, stage, source, ask, map);
   const gesture = useMemo(
     () => Gesture.Race(dragAndPinch, presses),
     [dragAndPinch, presses],
@@ -42,17 +47,16 @@ export function MapPicture({map, rig, scene, stage, ask}: MapPictureProps) {
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <Ground rig={rig}>
+        <Ground rig={rig} stage={stage}>
           <Tiles stage={stage} origin={rig.origin} />
-          {lines && (
-            <Lines lines={lines} scene={overlayScene} origin={rig.origin} />
-          )}
+          {lines && <Lines lines={lines} stage={stage} origin={rig.origin} />}
         </Ground>
         <Pinboard rig={rig}>
           <Markers
             rig={rig}
-            markers={markers}
-            countedIds={countedIds}
+            stage={stage}
+            source={source}
+            rider={rider}
             dimmed={dimmed}
             onOpenStation={openStation}
             onOpenCluster={openCluster}

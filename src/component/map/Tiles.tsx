@@ -1,18 +1,19 @@
-import {memo, useSyncExternalStore} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {WorldPoint} from '../../core/map';
 import {
   spanOfTile,
   tileName,
   type StagedTile,
-  type TileStage,
+  type Stage,
 } from '../../core/map/view';
 import {Sheet} from './Ground';
 import {inBrowser} from './pixels';
 import {MapTile} from './tile';
+import {useStaged} from './useStaged';
 
 interface TilesProps {
-  stage: TileStage;
+  stage: Stage;
   origin: WorldPoint;
 }
 
@@ -21,11 +22,11 @@ interface PlacedTileProps {
   origin: WorldPoint;
 }
 
+/** Points of overlap, or land would show where an edge falls between pixels. */
+const BLEED = 1;
+
 export const Tiles = memo(function TilesView({stage, origin}: TilesProps) {
-  const tiles = useSyncExternalStore(
-    stage.subscribe,
-    () => stage.state().tiles,
-  );
+  const tiles = useStaged(stage, state => state.tiles);
   return [...new Set(tiles.map(spanOfTile))].map(span => (
     <Sheet key={span} span={span}>
       {tiles
@@ -44,11 +45,10 @@ const PlacedTile = memo(function PlacedTileView({
   const {id, box, size, picture} = tile;
   const points = (length: number) => Math.round(length / spanOfTile(tile));
   const corner = {x: id.x / 2 ** id.z, y: id.y / 2 ** id.z};
-  const x = points(box.left - corner.x);
-  const y = points(box.top - corner.y);
-  const width = points(box.right - corner.x) - x;
-  const height = points(box.bottom - corner.y) - y;
-  // Placed by layout, which rounds neighbours' shared edge to the same pixel.
+  const x = points(box.left - corner.x) - BLEED;
+  const y = points(box.top - corner.y) - BLEED;
+  const width = points(box.right - corner.x) + BLEED - x;
+  const height = points(box.bottom - corner.y) + BLEED - y;
   const left = points(corner.x - origin.x) + x;
   const top = points(corner.y - origin.y) + y;
   return (
@@ -63,6 +63,6 @@ const PlacedTile = memo(function PlacedTileView({
 const styles = StyleSheet.create({
   tile: {
     position: 'absolute',
-    ...inBrowser({willChange: 'transform', contain: 'strict'}),
+    ...inBrowser({backfaceVisibility: 'hidden', contain: 'strict'}),
   },
 });

@@ -22,6 +22,8 @@ export interface CityMapProps {
   ref?: Ref<MapHandle>;
   /** What the first picture frames. No tile is read while it is null. */
   opening: readonly LatLon[] | null;
+  /** The cap for `opening` and `frame`. One point is shown at zoom 15.5. */
+  closestFrameZoom: number;
   /** Points covered by controls above and a card below. */
   insets: {top: number; bottom: number};
   /** Already filtered: each gets a marker or joins a cluster. */

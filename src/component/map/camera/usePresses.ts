@@ -8,9 +8,10 @@ import {
   toWorld,
   zoomAt,
   zoomMove,
-  type Marker,
+  type MarkerSource,
   type Move,
   type ScreenPoint,
+  type Stage,
 } from '../../../core/map/view';
 import type {CityMapProps} from '../mapProps';
 import {useStableCallback} from '../useStableCallback';
@@ -32,7 +33,8 @@ const CLUSTER_TAP_LEVELS = 2;
  */
 export function usePresses(
   {camera}: Rig,
-  markers: readonly Marker[],
+  stage: Stage,
+  source: MarkerSource,
   ask: (move: Move) => void,
   {onStationPress, onPress, onLongPress, onGrab}: CityMapProps,
 ) {
@@ -56,7 +58,11 @@ export function usePresses(
       return;
     }
 
-    const marker = markerAt({x, y}, camera.get(), markers);
+    const {overlay} = stage.state();
+    const drawn = overlay
+      ? source.markersAround(overlay.camera, overlay.viewport)
+      : [];
+    const marker = markerAt({x, y}, camera.get(), drawn);
     const timer = setTimeout(() => {
       firstTap.current = null;
       if (!marker) {

@@ -1,14 +1,17 @@
-import {memo} from 'react';
+import {memo, useMemo} from 'react';
+import type {LatLon} from '../../../core/geo';
 import type {WorldPoint} from '../../../core/map';
-import type {Marker} from '../../../core/map/view';
+import type {MarkerSource, Stage} from '../../../core/map/view';
 import type {Rig} from '../camera/rig';
+import {useStaged} from '../useStaged';
 import {ClusterPin} from './ClusterPin';
 import {StationPin} from './StationPin';
 
 interface MarkersProps {
   rig: Rig;
-  markers: readonly Marker[];
-  countedIds: ReadonlySet<string>;
+  stage: Stage;
+  source: MarkerSource;
+  rider: LatLon | null;
   dimmed: boolean;
   onOpenStation: (stationId: string) => void;
   onOpenCluster: (cluster: WorldPoint) => void;
@@ -16,13 +19,27 @@ interface MarkersProps {
 
 export const Markers = memo(function MarkersView({
   rig,
-  markers,
-  countedIds,
+  stage,
+  source,
+  rider,
   dimmed,
   onOpenStation,
   onOpenCluster,
 }: MarkersProps) {
-  return markers.map(marker =>
+  const scene = useStaged(stage, state => state.overlay);
+  const markers = useMemo(
+    () => scene && source.markersAround(scene.camera, scene.viewport),
+    [source, scene],
+  );
+  // Counts are dealt out at rest, or they would flicker all through a pan.
+  const rest = useStaged(stage, state => state.lastRest);
+  const countedIds = useMemo(
+    () =>
+      rest ? source.countedIds(rest.camera, rest.viewport, rider) : new Set(),
+    [source, rest, rider],
+  );
+
+  return markers?.map(marker =>
     marker.kind === 'station' ? (
       <StationPin
         key={`station ${marker.station.id}`}

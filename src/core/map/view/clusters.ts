@@ -8,7 +8,7 @@ type Tally = Pick<ClusterMarker, 'id' | 'free'>;
 
 const CLUSTER_RADIUS_POINTS = 46;
 
-/** The whole city at one zoom, so that clusters hold still while it is panned. */
+/** Clusters for this one zoom, which need not be whole. */
 export function clusterAt(
   zoom: number,
   stations: readonly LiveStation[],

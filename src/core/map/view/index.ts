@@ -7,4 +7,4 @@ export * from './markerShape';
 export * from './markerSource';
 export * from './moves';
 export {spanOfTile} from './tilePlan';
-export * from './tileStage';
+export * from './stage';

@@ -51,12 +51,25 @@ function stationsIn(
   return found;
 }
 
+/** Whole tiles round `box`, with room enough that the cut hardly shows in it. */
+function blockAround({left, top, right, bottom}: Box, zoom: number): Box {
+  const tiles = 2 ** zoom;
+  const before = (edge: number) => Math.floor(edge * tiles - 0.25) / tiles;
+  const after = (edge: number) => Math.ceil(edge * tiles + 0.25) / tiles;
+  return {
+    left: before(left),
+    top: before(top),
+    right: after(right),
+    bottom: after(bottom),
+  };
+}
+
 /** Does no work until asked, and clusters only the zooms that are shown. */
 export function createMarkerSource(
   stations: readonly LiveStation[],
   featuredIds: readonly string[],
 ): MarkerSource {
-  const clustered = new Map<number, Marker[]>();
+  let clustered: {key: string; markers: Marker[]} | undefined;
   const isFeatured = ({id}: LiveStation) => featuredIds.includes(id);
 
   function markerOf(station: LiveStation): StationMarker {
@@ -64,16 +77,18 @@ export function createMarkerSource(
     return {kind: 'station', x, y, station, featured: isFeatured(station)};
   }
 
-  function clusteredAt(zoom: number): Marker[] {
-    const markers = clustered.get(zoom) ?? [
-      ...clusterAt(
+  function clusteredAt(zoom: number, box: Box): Marker[] {
+    const block = blockAround(box, zoom);
+    const key = `${zoom} ${Object.values(block)}`;
+    if (clustered?.key !== key) {
+      const near = stationsIn(boundsOf(block), stations);
+      const markers = clusterAt(
         zoom,
-        stations.filter(station => !isFeatured(station)),
-      ),
-      ...stations.filter(isFeatured).map(markerOf),
-    ];
-    clustered.set(zoom, markers);
-    return markers;
+        near.filter(station => !isFeatured(station)),
+      ).concat(near.filter(isFeatured).map(markerOf));
+      clustered = {key, markers};
+    }
+    return clustered.markers;
   }
 
   return {
@@ -86,7 +101,7 @@ export function createMarkerSource(
       const zoom = Math.floor(zoomAt(camera.span) * 2) / 2;
       return zoom >= STREET_ZOOM
         ? stationsIn(boundsOf(box), stations).map(markerOf)
-        : clusteredAt(zoom).filter(marker => holds(box, marker));
+        : clusteredAt(zoom, box).filter(marker => holds(box, marker));
     },
 
     countedIds(camera, viewport, rider) {

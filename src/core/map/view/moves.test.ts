@@ -40,8 +40,8 @@ describe('framing', () => {
     expect(spotOf(camera, park)).toEqual(near(195, 347));
   });
 
-  it('goes no closer than zoom 16.5', () => {
-    const camera = frameMove([park, park], city)(start, viewport);
+  it('goes no closer than it is told', () => {
+    const camera = frameMove([park, park], city, 16.5)(start, viewport);
     expect(zoomAt(camera.span)).toBeCloseTo(16.5);
   });
 

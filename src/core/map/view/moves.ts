@@ -18,7 +18,6 @@ import {
 export type Move = (from: Camera, viewport: Viewport) => Camera;
 
 const ONE_POINT_ZOOM = 15.5;
-const CLOSEST_FRAMING_ZOOM = 16.5;
 /** Points that a featured badge needs round its tip, and some air. */
 const ROOM = {side: 60, above: 56, below: 36};
 const SMALLEST_FRAME = 48;
@@ -49,6 +48,7 @@ export function cameraAt(
 export function frameMove(
   points: readonly LatLon[],
   city: Pick<City, 'bounds' | 'centre'>,
+  closestZoom = ONE_POINT_ZOOM,
 ): Move {
   const inCity = points.filter(point => isWithin(point, city.bounds));
   return (_from, viewport) => {
@@ -60,7 +60,7 @@ export function frameMove(
     const span = Math.max(
       (box.right - box.left) / Math.max(room.width, SMALLEST_FRAME),
       (box.bottom - box.top) / Math.max(room.height, SMALLEST_FRAME),
-      spanAt(CLOSEST_FRAMING_ZOOM),
+      spanAt(closestZoom),
     );
     return aim(middleOf(box), room.middle, sharpSpan(span));
   };

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {boxInView, cameraAt, createTileStage, spanOfTile, tileName} from '.';
+import {boxInView, cameraAt, createStage, spanOfTile, tileName} from '.';
 import {isCovered, overlaps} from './box';
 import {bitmapArea} from './tilePlan';
 
@@ -18,7 +18,7 @@ function sceneAt(zoom, motion = 'resting', east = 0, south = 0) {
 function setUp() {
   const frames = [];
   const read = jest.fn(async id => ({z: id.z}));
-  const stage = createTileStage({read}, work => frames.push(work));
+  const stage = createStage({read}, work => frames.push(work));
   /** Shows a scene, and returns the tiles of each frame. */
   async function play(scene, frameLimit = 200) {
     const shown = [];
@@ -43,9 +43,9 @@ it('opens by reading only the tiles in view, and mounts one a frame', async () =
   const {stage, read, play} = setUp();
   const scene = sceneAt(15.5);
   const counts = (await play(scene)).map(tiles => tiles.length);
-  const {tiles, finished} = stage.state();
+  const {tiles, complete} = stage.state();
   expect(counts).toEqual(counts.map((_, frame) => frame));
-  expect(finished).toBe(scene);
+  expect(complete).toBe(true);
   expect(fills(tiles, scene)).toBe(true);
   expect(read).toHaveBeenCalledTimes(tiles.length);
   expect(
@@ -67,6 +67,24 @@ it('redraws only after a zoom, with the old tiles under the new', async () => {
     expect(fills(tiles, scene)).toBe(true);
   }
   expect(stage.state().tiles.filter(({id}) => id.z !== 16)).toEqual([]);
+});
+
+it('moves markers on with a pan, but through a zoom only once it is far out', async () => {
+  const {stage, play} = setUp();
+  const scenes = [
+    sceneAt(16),
+    sceneAt(16, 'panning', 40),
+    sceneAt(17, 'zooming'),
+    sceneAt(15, 'zooming'),
+    sceneAt(14.5, 'zooming'),
+    sceneAt(14.4),
+  ];
+  const overlays = [];
+  for (const scene of scenes) {
+    await play(scene);
+    overlays.push(scenes.indexOf(stage.state().overlay));
+  }
+  expect(overlays).toEqual([0, 1, 1, 1, 4, 5]);
 });
 
 it('fills the gaps that zooming out opens', async () => {
@@ -119,8 +137,8 @@ it('ends any gesture sharp, within 55 MB of bitmaps at 3x throughout', async () 
           Math.max(...shown.map(bitmapArea)) * BYTES_PER_POINT_AT_3X,
         ).toBeLessThan(55e6);
         if (motion === 'resting') {
-          const {tiles, finished} = stage.state();
-          expect(finished).toBe(scene);
+          const {tiles, complete} = stage.state();
+          expect(complete).toBe(true);
           expect(fills(tiles, scene)).toBe(true);
           expect(new Set(tiles.map(spanOfTile))).toEqual(
             new Set([scene.camera.span]),
@@ -160,7 +178,7 @@ it('draws round a damaged tile, and reads it again on a retry', async () => {
   read.mockRejectedValueOnce(new Error('damaged'));
   const scene = sceneAt(15);
   await play(scene);
-  expect(stage.state()).toMatchObject({damaged: true, finished: scene});
+  expect(stage.state()).toMatchObject({damaged: true, complete: true});
   expect(stage.state().tiles).toHaveLength(read.mock.calls.length - 1);
 
   stage.retry();

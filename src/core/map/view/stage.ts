@@ -12,14 +12,17 @@ export interface StagedTile extends PlannedTile {
 export interface StageState {
   /** From the bottom one to the top. */
   tiles: readonly StagedTile[];
-  /** The last scene for which a frame found no tile to mount. */
-  finished: Scene | null;
-  /** Whether that scene has a hole where a tile could not be read. */
+  /** The scene for markers and lines, which trails the camera as it moves. */
+  overlay: Scene | null;
+  lastRest: Scene | null;
+  /** The camera is at rest, and all that can be drawn is. */
+  complete: boolean;
+  /** There is a hole where a tile could not be read. */
   damaged: boolean;
 }
 
-export interface TileStage {
-  /** Works towards this scene, a tile a frame. Null gives up every tile. */
+export interface Stage {
+  /** Works towards this scene. Null gives up every tile. */
   show(scene: Scene | null): void;
   /** Reads the damaged tiles again. */
   retry(): void;
@@ -27,7 +30,14 @@ export interface TileStage {
   subscribe(listener: () => void): () => void;
 }
 
-const EMPTY: StageState = {tiles: [], finished: null, damaged: false};
+const EMPTY: StageState = {
+  tiles: [],
+  overlay: null,
+  lastRest: null,
+  complete: false,
+  damaged: false,
+};
+const OUTGROWN_SCALE = 2.3;
 const NO_HEADING = {x: 0, y: 0};
 
 export function tileName({z, x, y}: TileId): string {
@@ -44,10 +54,23 @@ function headingBetween(from: Scene | null, to: Scene | null): ScreenPoint {
   return length > 0 ? {x: x / length, y: y / length} : NO_HEADING;
 }
 
-export function createTileStage(
+/**
+ * A zoom keeps the markers that it began with until it ends, or has pulled so
+ * far back that they huddle in the middle.
+ */
+function overlayFor(scene: Scene, held: Scene | null): Scene {
+  return held &&
+    scene.motion === 'zooming' &&
+    scene.camera.span < held.camera.span * OUTGROWN_SCALE
+    ? held
+    : scene;
+}
+
+/** Decides what is mounted. A frame gets one tile, or else a step of markers. */
+export function createStage(
   reader: TileReader,
   onNextFrame: (work: () => void) => void,
-): TileStage {
+): Stage {
   const listeners = new Set<() => void>();
   const reads = new Map<string, TilePicture | 'reading' | 'damaged'>();
   let state = EMPTY;
@@ -109,7 +132,12 @@ export function createTileStage(
       publish({...state, tiles});
       schedule();
     } else if (missing.every(({id}) => reads.get(tileName(id)) === 'damaged')) {
-      publish({tiles, finished: scene, damaged: missing.length > 0});
+      publish({
+        ...state,
+        overlay: overlayFor(scene, state.overlay),
+        complete: scene.motion === 'resting',
+        damaged: missing.length > 0,
+      });
     }
   }
 
@@ -118,6 +146,13 @@ export function createTileStage(
       heading = headingBetween(scene, next);
       scene = next;
       if (next) {
+        const rest = next.motion === 'resting' ? next : null;
+        publish({
+          ...state,
+          overlay: rest ?? state.overlay ?? next,
+          lastRest: rest ?? state.lastRest,
+          complete: false,
+        });
         schedule();
       } else {
         reads.clear();
@@ -126,7 +161,7 @@ export function createTileStage(
     },
     retry() {
       reads.clear();
-      publish({...EMPTY, tiles: state.tiles});
+      publish({...state, complete: false, damaged: false});
       schedule();
     },
     state: () => state,

@@ -1,13 +1,14 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useLayoutEffect, useRef} from 'react';
 import {useAnimatedReaction, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import type {Motion, Scene, Viewport} from '../../../core/map/view';
+import type {Motion, Scene, Stage, Viewport} from '../../../core/map/view';
+import {useStableCallback} from '../useStableCallback';
 import type {Rig} from './rig';
 
 type Look = Omit<Scene, 'viewport'>;
 
-/** How far the picture moves before React hears of it. */
-const STEP_POINTS = 40;
+/** How far the picture moves before the stage hears of it. */
+const STEP_POINTS = 24;
 const STEP_SCALE = 0.1;
 
 function isNews(look: Look, last: Look | null): boolean {
@@ -23,12 +24,23 @@ function isNews(look: Look, last: Look | null): boolean {
     : moved > STEP_POINTS || scaled > STEP_SCALE;
 }
 
-/** The camera for React: in coarse steps while it moves, and exact at rest. */
-export function useScene(
+/**
+ * Tells the stage where the camera is: in steps while it moves, and exactly at
+ * rest. With no viewport the stage is shown nothing.
+ */
+export function useLooks(
   {camera, goal, isDragged, isPinched}: Rig,
+  stage: Stage,
   viewport: Viewport | null,
 ) {
-  const [look, setLook] = useState<Look | null>(null);
+  const latest = useRef<Look>(null);
+  const show = useStableCallback((look: Look | null) => {
+    latest.current = look;
+    stage.show(look && viewport && {...look, viewport});
+  });
+  useLayoutEffect(() => show(latest.current), [show, stage, viewport]);
+  useLayoutEffect(() => () => stage.show(null), [stage]);
+
   const reported = useSharedValue<Look | null>(null);
 
   useAnimatedReaction(
@@ -46,7 +58,7 @@ export function useScene(
     next => {
       if (next.camera.span > 0 && isNews(next, reported.get())) {
         reported.set(next);
-        scheduleOnRN(setLook, next);
+        scheduleOnRN(show, next);
       }
     },
   );
@@ -54,15 +66,11 @@ export function useScene(
   /** Marks the map as moving at once, frames before the UI thread says so. */
   const expectMotion = useCallback(
     (motion: Motion) => {
-      setLook(last => last && {...last, motion});
+      show(latest.current && {...latest.current, motion});
       reported.set(null);
     },
-    [reported],
+    [reported, show],
   );
 
-  const scene = useMemo(
-    () => look && viewport && {...look, viewport},
-    [look, viewport],
-  );
-  return {scene, expectMotion};
+  return {latest, expectMotion};
 }

@@ -20,7 +20,7 @@ import {
 import {useServices} from '../../../hooks/useServices';
 import type {CityMapProps} from '../mapProps';
 import {fly, jump, type Rig} from './rig';
-import {useScene} from './useScene';
+import type {useLooks} from './useLooks';
 
 const FLIGHT_MS = 320;
 
@@ -28,14 +28,13 @@ const FLIGHT_MS = 320;
  * Opens the map and runs its handle. Moves wait for the next render, so they
  * see insets that were set with them, and none is lost before the map opens.
  */
-export function useCamera(
+export function useMoves(
   rig: Rig,
+  {latest, expectMotion}: ReturnType<typeof useLooks>,
   viewport: Viewport | null,
-  {ref, opening}: CityMapProps,
+  {ref, opening, closestFrameZoom}: CityMapProps,
 ) {
   const {city} = useServices();
-  const {scene, expectMotion} = useScene(rig, viewport);
-  const seen = scene?.camera;
   const waiting = useRef<Move[]>([]);
   const lastOrder = useRef<{to: Camera; seen?: Camera}>(null);
   const [asked, setAsked] = useState(0);
@@ -48,12 +47,12 @@ export function useCamera(
   useImperativeHandle(
     ref,
     () => ({
-      frame: points => ask(frameMove(points, city)),
+      frame: points => ask(frameMove(points, city, closestFrameZoom)),
       reveal: point => ask(revealMove(point)),
       centreOn: (point, minZoom) => ask(centreMove(point, minZoom)),
       zoomBy: levels => ask(zoomMove(levels)),
     }),
-    [ask, city],
+    [ask, city, closestFrameZoom],
   );
 
   useEffect(() => {
@@ -64,9 +63,13 @@ export function useCamera(
       const to = move(from, viewport);
       return to === from ? from : keepOverCity(to, viewport, rig.city);
     };
+    const seen = latest.current?.camera;
     const last = lastOrder.current;
     if (!last && opening) {
-      const moves = [frameMove(opening, city), ...waiting.current.splice(0)];
+      const moves = [
+        frameMove(opening, city, closestFrameZoom),
+        ...waiting.current.splice(0),
+      ];
       const to = moves.reduce(
         follow,
         cameraAt(city.centre, MIN_ZOOM, viewport),
@@ -84,7 +87,16 @@ export function useCamera(
         fly(rig, to, FLIGHT_MS);
       }
     }
-  }, [asked, city, expectMotion, opening, rig, seen, viewport]);
+  }, [
+    asked,
+    city,
+    closestFrameZoom,
+    expectMotion,
+    latest,
+    opening,
+    rig,
+    viewport,
+  ]);
 
-  return {scene, ask};
+  return ask;
 }
