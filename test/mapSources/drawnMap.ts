@@ -51,7 +51,7 @@ export async function inspectLabels(
   const labels = new Map<string, Label & {drawnBy: string[]}>();
   for (const tile of tiles) {
     const {view, labelGroups} = await reader.read({z, ...tile});
-    for (const group of labelGroups) {
+    for (const group of labelGroups.filter(({minSize}) => size >= minSize)) {
       for (const {text, angle, ...at} of group.labels) {
         const x = (tile.x + (at.x - view.x) / view.side) * size;
         const y = (tile.y + (at.y - view.y) / view.side) * size;

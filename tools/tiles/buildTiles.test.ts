@@ -105,7 +105,7 @@ test.each([14, 15, 17])(
 );
 
 test.each(ZOOMS)('labels are whole, upright and apart at zoom %i', async z => {
-  for (const size of [SMALLEST_TILE_SIZE, 256, 362]) {
+  for (const size of [SMALLEST_TILE_SIZE, 290, 362]) {
     const {labels, faults} = await inspectLabels(
       reader,
       townPoint(400, 0),

@@ -1,7 +1,7 @@
 import type {Bounds} from '../../src/core/geo';
 import {
   DETAIL_ZOOM,
-  MAX_ZOOM,
+  LABEL_SETS,
   MIN_ZOOM,
   NEIGHBOURHOODS_FILE,
   project,
@@ -59,14 +59,18 @@ export async function buildTiles(
     report(`drawing zoom ${z}`);
     drawShapes(scene, sheet);
     let labels: Label[] = [];
-    for (let zoom = z; zoom <= (z === DETAIL_ZOOM ? MAX_ZOOM : z); zoom++) {
-      report(`labelling zoom ${zoom}`);
-      const kept =
-        zoom === MAX_ZOOM
-          ? labels.map(label => ({...label, ...scaled(label, 2)}))
-          : [];
-      labels = labelsAt(zoom, tilesCovering(bounds, zoom), kept);
-      labels.forEach(label => sheet.addLabel(zoom, label));
+    let lastWorld = 0;
+    for (const set of LABEL_SETS.filter(
+      ({zoom}) => Math.min(zoom, DETAIL_ZOOM) === z,
+    )) {
+      report(`labelling zoom ${set.zoom}`);
+      const world = set.tileSize * 2 ** set.zoom;
+      const kept = set.addsToLast
+        ? labels.map(label => ({...label, ...scaled(label, world / lastWorld)}))
+        : [];
+      labels = labelsAt(set, tilesCovering(bounds, set.zoom), kept);
+      labels.forEach(label => sheet.addLabel(set, label));
+      lastWorld = world;
     }
     sheet.files.forEach((block, name) => write(name, block));
   }

@@ -1,9 +1,9 @@
 import {readFileSync} from 'node:fs';
 import {
   createTileReader,
+  LABEL_SETS,
   loadNeighbourhoods,
   project,
-  SMALLEST_TILE_SIZE,
 } from '../../src/core/map';
 import {inspectLabels} from '../../test/mapSources';
 import {describeWithData} from '../../test/support/describeWithData';
@@ -32,17 +32,12 @@ describeWithData("New York's tiles", () => {
     }
   });
 
-  test.each([11, 12, 13, 14, 15, 16, 17, 18])(
-    'no label is cut off, upside down or colliding at zoom %i',
-    async z => {
+  test.each(LABEL_SETS)(
+    'no label is cut off, upside down or colliding in set $name',
+    async ({zoom: z, tileSize}) => {
       const reader = createTileReader(tiles);
       for (const station of stations.filter((_, i) => i % 400 === 0)) {
-        const {faults} = await inspectLabels(
-          reader,
-          station,
-          z,
-          SMALLEST_TILE_SIZE,
-        );
+        const {faults} = await inspectLabels(reader, station, z, tileSize);
         expect(faults).toEqual([]);
       }
     },

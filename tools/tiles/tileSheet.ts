@@ -1,11 +1,11 @@
 import {
   packRange,
-  SMALLEST_TILE_SIZE,
   TILE_CELLS,
   TILE_SIZE,
   tileAddress,
   tileExtent,
   type GridRange,
+  type LabelSet,
   type MapLayer,
   type StoredTile,
 } from '../../src/core/map';
@@ -74,7 +74,7 @@ export class TileSheet {
   }
 
   /** Every tile that a label touches draws its own part of it. */
-  addLabel(zoom: number, label: Label): void {
+  addLabel({name, zoom}: LabelSet, label: Label): void {
     const across = 2 ** (zoom - this.z);
     const {kind, text, width, angle} = label;
     for (const tile of squaresOf(squaresUnder(tilesUnder(label), across))) {
@@ -87,8 +87,8 @@ export class TileSheet {
         other => other[0] === text && other[1] === width,
       );
       const caption = known >= 0 ? known : captions.push([text, width]) - 1;
-      const {x, y} = this.inUnits(label, SMALLEST_TILE_SIZE * across, tile);
-      ((stored.labels[zoom] ??= {})[kind] ??= []).push(caption, x, y, angle);
+      const {x, y} = this.inUnits(label, label.tileSize * across, tile);
+      ((stored.labels[name] ??= {})[kind] ??= []).push(caption, x, y, angle);
     }
   }
 

@@ -1,7 +1,7 @@
 import type {LabelKind} from './labelFormat';
 
 /** Raise it whenever the builder's output changes, so that packs are rebuilt. */
-export const TILE_FORMAT_VERSION = 4;
+export const TILE_FORMAT_VERSION = 6;
 
 export const MIN_ZOOM = 11;
 export const MAX_ZOOM = 18;
@@ -9,7 +9,7 @@ export const MAX_ZOOM = 18;
 export const DETAIL_ZOOM = 15;
 /** Points a side at a whole zoom. */
 export const TILE_SIZE = 256;
-/** A tile also serves the half zoom below its own. Labels are spaced for that. */
+/** A tile also serves the half zoom below its own. */
 export const SMALLEST_TILE_SIZE = 181;
 /** Cells a side of a stored tile. A deeper tile takes only its cells' paths. */
 export const TILE_CELLS = 4;
@@ -55,6 +55,37 @@ export const MAP_LAYERS = [
 
 export type MapLayer = (typeof MAP_LAYERS)[number];
 
+/** Labels that are spaced for tiles of one size, and show from that size up. */
+export interface LabelSet {
+  name: string;
+  zoom: number;
+  tileSize: number;
+  /** Its labels fill the gaps of the set before, which shows with it. */
+  addsToLast: boolean;
+}
+
+const plainSet = (zoom: number): LabelSet => ({
+  name: `${zoom}`,
+  zoom,
+  tileSize: SMALLEST_TILE_SIZE,
+  addsToLast: false,
+});
+
+/** At the zooms where names compete for room, larger tiles show more of them. */
+const roomySet = (zoom: number): LabelSet => ({
+  name: `${zoom}+`,
+  zoom,
+  tileSize: 290,
+  addsToLast: true,
+});
+
+export const LABEL_SETS: readonly LabelSet[] = [
+  ...[11, 12, 13].map(plainSet),
+  ...[14, 15].flatMap(zoom => [plainSet(zoom), roomySet(zoom)]),
+  ...[16, 17].map(plainSet),
+  {...plainSet(18), addsToLast: true},
+];
+
 /** A caption's index, x, y, and degrees clockwise. */
 export const LABEL_FIELDS = 4;
 
@@ -62,11 +93,8 @@ export interface StoredTile {
   /** SVG path text, keyed by the packed range of cells that it touches. */
   paths: Partial<Record<MapLayer, Record<number, string>>>;
   captions: [text: string, width: number][];
-  /**
-   * For each zoom that the tile serves, LABEL_FIELDS numbers a label. MAX_ZOOM
-   * lists only what it adds to the zoom before, which halves the longest list.
-   */
-  labels: Record<number, Partial<Record<LabelKind, number[]>>>;
+  /** By label set and kind, LABEL_FIELDS numbers a label. */
+  labels: Record<string, Partial<Record<LabelKind, number[]>>>;
 }
 
 /** A file holds a block of two by two tiles, as an array of four. */

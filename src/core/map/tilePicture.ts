@@ -2,10 +2,9 @@ import {captionReach, LABEL_TYPE, type LabelKind} from './labelFormat';
 import {
   DETAIL_ZOOM,
   LABEL_FIELDS,
+  LABEL_SETS,
   MAP_LAYERS,
-  MAX_ZOOM,
   packedRangeTouches,
-  SMALLEST_TILE_SIZE,
   TILE_CELLS,
   tileExtent,
   type GridRange,
@@ -29,7 +28,8 @@ export interface TilePicture {
   /** The square of the stored tile that fills the picture. */
   view: {x: number; y: number; side: number};
   paths: {layer: MapLayer; d: string}[];
-  labelGroups: {kind: LabelKind; labels: TileLabel[]}[];
+  /** A group shows when the tile is at least `minSize` points a side. */
+  labelGroups: {kind: LabelKind; minSize: number; labels: TileLabel[]}[];
 }
 
 const LABEL_KINDS = Object.keys(LABEL_TYPE) as LabelKind[];
@@ -55,7 +55,6 @@ export function cutPicture(id: TileId, tile: StoredTile): TilePicture {
     maxX: Math.ceil((column + 1) * span) - 1,
     maxY: Math.ceil((row + 1) * span) - 1,
   };
-  const zooms = id.z === MAX_ZOOM ? [id.z - 1, id.z] : [id.z];
   return {
     z: id.z,
     view,
@@ -63,15 +62,7 @@ export function cutPicture(id: TileId, tile: StoredTile): TilePicture {
       layer,
       d: pathWithin(cells, tile.paths[layer] ?? {}),
     })).filter(({d}) => d !== ''),
-    labelGroups: LABEL_KINDS.map(kind => ({
-      kind,
-      labels: labelsWithin(
-        view,
-        kind,
-        zooms.flatMap(z => tile.labels[z]?.[kind] ?? []),
-        tile.captions,
-      ),
-    })).filter(({labels}) => labels.length > 0),
+    labelGroups: labelGroupsOf(tile, id.z, view),
   };
 }
 
@@ -88,14 +79,36 @@ function pathWithin(cells: GridRange, pieces: Record<number, string>): string {
   return d;
 }
 
+function labelGroupsOf(
+  tile: StoredTile,
+  z: number,
+  view: TilePicture['view'],
+): TilePicture['labelGroups'] {
+  return LABEL_SETS.flatMap((set, i) => {
+    if (set.zoom !== z) {
+      return [];
+    }
+    const last = LABEL_SETS[i - 1];
+    const sets = set.addsToLast && last.zoom < z ? [last, set] : [set];
+    return LABEL_KINDS.map(kind => {
+      const group = {kind, minSize: set.tileSize};
+      const fields = sets.flatMap(({name}) => tile.labels[name]?.[kind] ?? []);
+      return {
+        ...group,
+        labels: labelsWithin(view, group, fields, tile.captions),
+      };
+    });
+  }).filter(({labels}) => labels.length > 0);
+}
+
 function labelsWithin(
   view: TilePicture['view'],
-  kind: LabelKind,
+  {kind, minSize}: {kind: LabelKind; minSize: number},
   fields: number[],
   captions: StoredTile['captions'],
 ): TileLabel[] {
   const half = view.side / 2;
-  const unitsPerPoint = view.side / SMALLEST_TILE_SIZE;
+  const unitsPerPoint = view.side / minSize;
   const labels: TileLabel[] = [];
   for (let i = 0; i < fields.length; i += LABEL_FIELDS) {
     const [text, width] = captions[fields[i]];

@@ -1,4 +1,5 @@
 import type {PackPart} from '../pack';
+import {createRecentCache} from '../recentCache';
 import {
   isInRange,
   tileAddress,
@@ -18,32 +19,9 @@ const FILES_KEPT = 24;
 const PICTURES_KEPT = 96;
 const EMPTY_TILE: StoredTile = {paths: {}, captions: [], labels: {}};
 
-/** Remembers the most recently used results, and no failure. */
-function createCache<Value>(limit: number) {
-  const entries = new Map<string, Promise<Value>>();
-  return {
-    forget: (key: string) => entries.delete(key),
-    get(key: string, load: () => Promise<Value>): Promise<Value> {
-      const value =
-        entries.get(key) ??
-        load().catch(error => {
-          entries.delete(key);
-          throw error;
-        });
-      entries.delete(key);
-      entries.set(key, value);
-      if (entries.size > limit) {
-        const [oldest] = entries.keys();
-        entries.delete(oldest);
-      }
-      return value;
-    },
-  };
-}
-
 export function createTileReader(part: PackPart<TileIndex>): TileReader {
-  const files = createCache<unknown>(FILES_KEPT);
-  const pictures = createCache<TilePicture>(PICTURES_KEPT);
+  const files = createRecentCache<string, unknown>(FILES_KEPT);
+  const pictures = createRecentCache<string, TilePicture>(PICTURES_KEPT);
 
   async function load(id: TileId): Promise<TilePicture> {
     const stored = storedTileOf(id);

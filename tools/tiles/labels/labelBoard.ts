@@ -3,7 +3,6 @@ import {
   captionHeight,
   captionReach,
   isInRange,
-  SMALLEST_TILE_SIZE,
   type Caption,
   type GridRange,
 } from '../../../src/core/map';
@@ -19,6 +18,8 @@ import {
 export interface Label extends Caption, Point {
   /** Whole degrees clockwise. */
   angle: number;
+  /** Points a side of the tiles that it was placed on. */
+  tileSize: number;
 }
 
 /** In points: the clear room around a label, and the gap to a repeat of it. */
@@ -56,7 +57,7 @@ export function tilesUnder(label: Label): GridRange {
       maxX: x + reach.x,
       maxY: y + reach.y,
     },
-    SMALLEST_TILE_SIZE,
+    label.tileSize,
   );
 }
 
@@ -80,9 +81,8 @@ function nameOf({text}: Label): string {
 }
 
 /**
- * The labels of one zoom, for the whole city at once, with its tiles at their
- * smallest. Larger tiles move the labels apart while they keep their size, so
- * labels that are clear of each other here stay clear.
+ * The labels of one set, for the whole city at once. Larger tiles move labels
+ * apart while they keep their size, so those that are clear here stay clear.
  */
 export class LabelBoard {
   readonly labels: Label[] = [];

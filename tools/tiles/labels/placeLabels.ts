@@ -1,7 +1,7 @@
 import RBush from 'rbush';
-import {SMALLEST_TILE_SIZE, type GridRange} from '../../../src/core/map';
+import type {GridRange, LabelSet} from '../../../src/core/map';
 import {BASEMAP_EXTENT} from '../basemap';
-import {distance, lengthOf, scaled} from '../geometry';
+import {between, distance, lengthOf, scaled} from '../geometry';
 import {COVER, type Ground} from '../ground';
 import type {Scene, Spot} from '../scene';
 import {SPOT_KINDS} from '../schema';
@@ -58,9 +58,10 @@ function rankedSpots({spots, z}: Scene, ground: Ground): Spot[] {
 
 function spotLabels(
   spots: Spot[],
-  zoom: number,
+  set: LabelSet,
   pointsPerUnit: number,
 ): Label[] {
+  const {zoom, tileSize} = set;
   return spots
     .filter(
       ({kind}) => zoom >= SPOT_RULES[kind].from && zoom <= SPOT_RULES[kind].to,
@@ -72,6 +73,7 @@ function spotLabels(
         ...measureWrapped(kind, text, WIDEST_LINE),
         ...scaled(spot, pointsPerUnit),
         angle: 0,
+        tileSize,
       };
     });
 }
@@ -83,9 +85,10 @@ function isInOneTile(label: Label): boolean {
 
 function* wayLabels(
   ways: Way[],
-  zoom: number,
+  set: LabelSet,
   pointsPerUnit: number,
 ): Generator<Label> {
+  const {zoom, tileSize} = set;
   const shown = WAY_RULES.filter(({from}) => zoom >= from)
     .flatMap(({layer}) => ways.filter(way => way.layer === layer))
     .map(way => ({...way, stretches: stretchesOf(way, pointsPerUnit)}));
@@ -100,7 +103,7 @@ function* wayLabels(
     yield* stretches
       .flatMap(stretch => slotsAlong(stretch, width, streets))
       .map(({x, y, angle, isMidBlock}) => {
-        const label = {kind, text, width, x, y, angle};
+        const label = {kind, text, width, x, y, angle, tileSize};
         // A label across an edge costs a node in each tile.
         return {
           label,
@@ -118,20 +121,24 @@ function fitsItsGround(label: Label, zoom: number, ground: Ground): boolean {
   if (kind !== 'park' && kind !== 'water') {
     return true;
   }
-  const strays = [label, ...cornersOf(label, 0)].filter(
+  const samples = cornersOf(label, 0).flatMap(corner => [
+    corner,
+    between(label, corner, 0.5),
+  ]);
+  const strays = [label, ...samples].filter(
     point =>
-      ground.cover[ground.cellUnder(point, SMALLEST_TILE_SIZE * 2 ** zoom)] !==
+      ground.cover[ground.cellUnder(point, label.tileSize * 2 ** zoom)] !==
       COVER[kind],
   );
   // One corner of a park's name may lie on its lake.
-  return strays.length <= (kind === 'park' ? 1 : 0);
+  return strays.length <= (kind === 'park' ? 2 : 0);
 }
 
-/** Gives the labels of any zoom that fit around those `kept` from another. */
+/** Gives the labels of any set that fit around those `kept` from another. */
 export function createLabeller(
   scene: Scene,
   ground: Ground,
-): (zoom: number, tiles: GridRange, kept: Label[]) => Label[] {
+): (set: LabelSet, tiles: GridRange, kept: Label[]) => Label[] {
   const spots = rankedSpots(scene, ground);
   const ways = namedWays(
     scene.lines.filter(({name}) => !UNHELPFUL_NAME.test(name)),
@@ -142,11 +149,11 @@ export function createLabeller(
     }))
     .sort((a, b) => b.length - a.length);
 
-  return (zoom, tiles, kept) => {
-    const pointsPerUnit =
-      (SMALLEST_TILE_SIZE / BASEMAP_EXTENT) * 2 ** (zoom - scene.z);
+  return (set, tiles, kept) => {
+    const {zoom, tileSize} = set;
+    const pointsPerUnit = (tileSize / BASEMAP_EXTENT) * 2 ** (zoom - scene.z);
     const board = new LabelBoard(tiles);
-    kept.forEach(label => board.reserve(label, WAY_SPACING[zoom]));
+    kept.forEach(label => board.reserve(label, WAY_SPACING[set.name]));
     const offerAll = (labels: Iterable<Label>, spacing: Spacing) => {
       for (const label of labels) {
         if (fitsItsGround(label, zoom, ground)) {
@@ -154,8 +161,8 @@ export function createLabeller(
         }
       }
     };
-    offerAll(spotLabels(spots, zoom, pointsPerUnit), spotSpacing(zoom));
-    offerAll(wayLabels(ways, zoom, pointsPerUnit), WAY_SPACING[zoom]);
+    offerAll(spotLabels(spots, set, pointsPerUnit), spotSpacing(zoom));
+    offerAll(wayLabels(ways, set, pointsPerUnit), WAY_SPACING[set.name]);
     return board.labels;
   };
 }

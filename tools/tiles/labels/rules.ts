@@ -39,11 +39,13 @@ export function spotSpacing(zoom: number): Spacing {
 }
 
 // Gaps double before the next zoom takes over, and a phone is 390 points wide.
-export const WAY_SPACING: Record<number, Spacing> = {
+export const WAY_SPACING: Record<string, Spacing> = {
   12: {margin: 4, repeat: 400},
   13: {margin: 9, repeat: 300},
   14: {margin: 4.5, repeat: 260},
+  '14+': {margin: 9, repeat: 300},
   15: {margin: 7, repeat: 240},
+  '15+': {margin: 6, repeat: 280},
   16: {margin: 7, repeat: 220},
   17: {margin: 7, repeat: 200},
   18: {margin: 7, repeat: 160},

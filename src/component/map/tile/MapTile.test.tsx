@@ -11,7 +11,16 @@ function draw({z = 16, size = 256, theme = 'navy', crop = undefined}) {
     view: {x: 1024, y: 0, side: 1024},
     paths: [{layer: 'street', d: 'M0 0l2048 512'}],
     labelGroups: [
-      {kind: 'street', labels: [{text: 'Elm St', x: 1536, y: 256, angle: 0}]},
+      {
+        kind: 'street',
+        minSize: 181,
+        labels: [{text: 'Elm St', x: 1536, y: 256, angle: 0}],
+      },
+      {
+        kind: 'street',
+        minSize: 290,
+        labels: [{text: 'Oak St', x: 1536, y: 330, angle: 0}],
+      },
     ],
   };
   const {root} = render(
@@ -26,7 +35,8 @@ function draw({z = 16, size = 256, theme = 'navy', crop = undefined}) {
     street,
     streetWidth: street.strokeWidth * shapes.props.matrix[0],
     font: labels.props.font,
-    labelAt: root.findByType('RNSVGText').props.matrix.slice(4),
+    labelAt: root.findAllByType('RNSVGText')[0].props.matrix.slice(4),
+    texts: root.findAllByType('RNSVGTSpan').map(({props}) => props.content),
   };
 }
 
@@ -41,6 +51,11 @@ test('a label moves with the map and keeps its size', () => {
     textAnchor: 'middle',
   });
   expect(large.font).toEqual(small.font);
+});
+
+test('a label waits for a tile large enough to have room for it', () => {
+  expect(draw({size: 289}).texts).toEqual(['Elm St']);
+  expect(draw({size: 290}).texts).toEqual(['Elm St', 'Oak St']);
 });
 
 test('streets widen with the zoom, with no jump where the tiles change', () => {

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import Svg, {G, Path, Rect} from 'react-native-svg';
 import {mapLineWidths, mapStyles} from '../../../constant/mapStyle';
-import {TILE_SIZE, type TilePicture} from '../../../core/map';
+import {DETAIL_ZOOM, TILE_SIZE, type TilePicture} from '../../../core/map';
 import {useThemeName} from '../../ThemeProvider';
 import {TileLabels} from './TileLabels';
 import {widthAtZoom} from './widthAtZoom';
@@ -23,6 +23,8 @@ export const MapTile = memo(function MapTileView({
   const {view} = picture;
   const scale = size / view.side;
   const zoom = picture.z + Math.log2(size / TILE_SIZE);
+  // Thin lines look the same without rounding, and are quicker to paint.
+  const isRounded = picture.z >= DETAIL_ZOOM;
 
   return (
     <Svg
@@ -33,8 +35,8 @@ export const MapTile = memo(function MapTileView({
       <Rect width={size} height={size} fill={style.land} />
       <G
         transform={[scale, 0, 0, scale, -view.x * scale, -view.y * scale]}
-        strokeLinecap="round"
-        strokeLinejoin="round">
+        strokeLinecap={isRounded ? 'round' : 'butt'}
+        strokeLinejoin={isRounded ? 'round' : 'bevel'}>
         {picture.paths.map(({layer, d}) => {
           const widths = mapLineWidths[layer];
           return widths ? (
@@ -50,16 +52,18 @@ export const MapTile = memo(function MapTileView({
           );
         })}
       </G>
-      {picture.labelGroups.map(({kind, labels}) => (
-        <TileLabels
-          key={kind}
-          kind={kind}
-          labels={labels}
-          color={style.labels[kind]}
-          corner={view}
-          scale={scale}
-        />
-      ))}
+      {picture.labelGroups
+        .filter(({minSize}) => size >= minSize)
+        .map(({kind, minSize, labels}) => (
+          <TileLabels
+            key={`${kind} ${minSize}`}
+            kind={kind}
+            labels={labels}
+            color={style.labels[kind]}
+            corner={view}
+            scale={scale}
+          />
+        ))}
     </Svg>
   );
 });
