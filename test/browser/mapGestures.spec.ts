@@ -85,7 +85,7 @@ test.beforeEach(async ({page, app, feed}) => {
   feed.setStations([
     station('free', 0.004, 0.004, 0),
     station('a', 0.002, 0.002, 3),
-    station('b', 0.002, 0.0025, 3),
+    station('b', 0.002, 0.0029, 3),
   ]);
   await app.open({at: townHall});
   await page.getByTestId('marker-free').waitFor();
@@ -181,7 +181,7 @@ test('a screen reader can open a marker', async ({page}) => {
 });
 
 test('a tap on a cluster zooms in to its stations', async ({page}) => {
-  await page.getByRole('button', {name: 'Zoom out'}).click({clickCount: 3});
+  await page.getByRole('button', {name: 'Zoom out'}).click({clickCount: 2});
   await settle(page);
   await expect(page.getByTestId('marker-a')).toBeHidden();
   await page.getByTestId('cluster-paid').click();
@@ -219,7 +219,7 @@ test('a damaged tile leaves the card working, and can be redrawn', async ({
   page,
 }) => {
   await page.route('**/pack/tiles*/**', route => route.fulfill({json: [7]}));
-  await page.getByRole('button', {name: 'Zoom out'}).click({clickCount: 3});
+  await page.getByRole('button', {name: 'Zoom out'}).click({clickCount: 2});
   await expect(page.getByTestId('map-fault')).toBeVisible();
   await expect(page.getByTestId('summary-card')).toContainText('1 free');
   await settle(page);

@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
 import {
-  Easing,
   useDerivedValue,
   useSharedValue,
   withTiming,
   type DerivedValue,
   type SharedValue,
+  type WithTimingConfig,
 } from 'react-native-reanimated';
 import type {Bounds} from '../../../core/geo';
 import {MIN_ZOOM, type WorldPoint} from '../../../core/map';
@@ -29,8 +29,6 @@ export interface Rig {
   origin: WorldPoint;
 }
 
-const EASE_OUT = Easing.out(Easing.cubic);
-
 export function useRig(bounds: Bounds): Rig {
   const camera = useSharedValue<Camera>({x: 0, y: 0, span: 0});
   const span = useDerivedValue(() => camera.get().span);
@@ -49,11 +47,15 @@ export function useRig(bounds: Bounds): Rig {
 }
 
 /** Under reduced motion, Reanimated makes this a jump. */
-export function fly({camera, goal}: Rig, target: Camera, duration: number) {
+export function fly(
+  {camera, goal}: Rig,
+  target: Camera,
+  timing: WithTimingConfig,
+) {
   'worklet';
   goal.set(target);
   camera.set(
-    withTiming(target, {duration, easing: EASE_OUT}, hasArrived => {
+    withTiming(target, timing, hasArrived => {
       if (hasArrived) {
         goal.set(null);
       }

@@ -1,6 +1,10 @@
 import {useEffect, useMemo} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
-import {useReducedMotion, useSharedValue} from 'react-native-reanimated';
+import {
+  Easing,
+  useReducedMotion,
+  useSharedValue,
+} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {
   dragBy,
@@ -18,9 +22,9 @@ export const TOUCH_SLOP = 8;
 
 /** In points a second. */
 const FLING = {slowest: 150, fastest: 4000};
-const GLIDE_MS = 700;
+const GLIDE = {duration: 700, easing: Easing.out(Easing.cubic)};
 /** A cubic ease-out starts at three times its mean speed. */
-const GLIDE_SECONDS_AT_FULL_SPEED = GLIDE_MS / 1000 / 3;
+const GLIDE_SECONDS_AT_FULL_SPEED = GLIDE.duration / 1000 / 3;
 
 /** The drag follows the fingers' midpoint, and the pinch scales about it. */
 export function useDragAndPinch(
@@ -100,7 +104,7 @@ export function useDragAndPinch(
             GLIDE_SECONDS_AT_FULL_SPEED * Math.min(1, FLING.fastest / speed);
           const glide = {x: velocityX * seconds, y: velocityY * seconds};
           isGliding.set(true);
-          fly(rig, dragBy(camera.get(), glide, viewport, city), GLIDE_MS);
+          fly(rig, dragBy(camera.get(), glide, viewport, city), GLIDE);
         }
         isDragged.set(false);
       });

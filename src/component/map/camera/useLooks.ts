@@ -1,7 +1,7 @@
 import {useCallback, useLayoutEffect, useRef} from 'react';
 import {useAnimatedReaction, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import type {Motion, Scene, Stage, Viewport} from '../../../core/map/view';
+import type {Camera, Scene, Stage, Viewport} from '../../../core/map/view';
 import {useStableCallback} from '../useStableCallback';
 import type {Rig} from './rig';
 
@@ -10,6 +10,15 @@ type Look = Omit<Scene, 'viewport'>;
 /** How far the picture moves before the stage hears of it. */
 const STEP_POINTS = 24;
 const STEP_SCALE = 0.1;
+
+/** Zooming out looks at where it will end, to fill gaps before they show. */
+function lookInFlight(now: Camera, goal: Camera): Look {
+  'worklet';
+  return {
+    camera: goal.span > now.span ? goal : now,
+    motion: goal.span === now.span ? 'panning' : 'zooming',
+  };
+}
 
 function isNews(look: Look, last: Look | null): boolean {
   'worklet';
@@ -47,13 +56,13 @@ export function useLooks(
     (): Look => {
       const now = camera.get();
       const bound = goal.get();
-      if (isPinched.get() || (bound && bound.span !== now.span)) {
+      if (bound) {
+        return lookInFlight(now, bound);
+      }
+      if (isPinched.get()) {
         return {camera: now, motion: 'zooming'};
       }
-      return {
-        camera: now,
-        motion: bound || isDragged.get() ? 'panning' : 'resting',
-      };
+      return {camera: now, motion: isDragged.get() ? 'panning' : 'resting'};
     },
     next => {
       if (next.camera.span > 0 && isNews(next, reported.get())) {
@@ -64,13 +73,13 @@ export function useLooks(
   );
 
   /** Marks the map as moving at once, frames before the UI thread says so. */
-  const expectMotion = useCallback(
-    (motion: Motion) => {
-      show(latest.current && {...latest.current, motion});
+  const expectFlight = useCallback(
+    (from: Camera, to: Camera) => {
+      show(lookInFlight(from, to));
       reported.set(null);
     },
     [reported, show],
   );
 
-  return {latest, expectMotion};
+  return {latest, expectFlight};
 }

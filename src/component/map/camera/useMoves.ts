@@ -5,6 +5,7 @@ import {
   useRef,
   useState,
 } from 'react';
+import {Easing} from 'react-native-reanimated';
 import {MIN_ZOOM} from '../../../core/map';
 import {
   cameraAt,
@@ -22,7 +23,8 @@ import type {CityMapProps} from '../mapProps';
 import {fly, jump, type Rig} from './rig';
 import type {useLooks} from './useLooks';
 
-const FLIGHT_MS = 320;
+// The slow start lets the first tiles be drawn before they are in view.
+const FLIGHT = {duration: 320, easing: Easing.inOut(Easing.quad)};
 
 /**
  * Opens the map and runs its handle. Moves wait for the next render, so they
@@ -30,7 +32,7 @@ const FLIGHT_MS = 320;
  */
 export function useMoves(
   rig: Rig,
-  {latest, expectMotion}: ReturnType<typeof useLooks>,
+  {latest, expectFlight}: ReturnType<typeof useLooks>,
   viewport: Viewport | null,
   {ref, opening, closestFrameZoom}: CityMapProps,
 ) {
@@ -82,16 +84,16 @@ export function useMoves(
         last.seen === seen ? last.to : (rig.goal.get() ?? rig.camera.get());
       const to = waiting.current.splice(0).reduce(follow, from);
       if (to !== from && !rig.isDragged.get() && !rig.isPinched.get()) {
-        lastOrder.current = {to, seen};
-        expectMotion(to.span === from.span ? 'panning' : 'zooming');
-        fly(rig, to, FLIGHT_MS);
+        expectFlight(seen ?? from, to);
+        lastOrder.current = {to, seen: latest.current?.camera};
+        fly(rig, to, FLIGHT);
       }
     }
   }, [
     asked,
     city,
     closestFrameZoom,
-    expectMotion,
+    expectFlight,
     latest,
     opening,
     rig,

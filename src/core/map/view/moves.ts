@@ -18,20 +18,20 @@ import {
 export type Move = (from: Camera, viewport: Viewport) => Camera;
 
 const ONE_POINT_ZOOM = 15.5;
-/** Points that a featured badge needs round its tip, and some air. */
-const ROOM = {side: 60, above: 56, below: 36};
+/** Points that a featured badge needs round its tip, clear of the buttons too. */
+const ROOM = {left: 44, right: 100, above: 56, below: 36};
 const SMALLEST_FRAME = 48;
 
 /** The part of the screen in which a point's marker is wholly in the clear. */
 function roomIn({width, height, top, bottom}: Viewport) {
   const middle = {
-    x: width / 2,
+    x: (ROOM.left + width - ROOM.right) / 2,
     y: (top + ROOM.above + height - bottom - ROOM.below) / 2,
   };
   const tall = height - top - bottom - ROOM.above - ROOM.below;
   return {
     middle,
-    width: Math.max(0, width - 2 * ROOM.side),
+    width: Math.max(0, width - ROOM.left - ROOM.right),
     height: Math.max(0, tall),
   };
 }
