@@ -38,25 +38,34 @@ export async function checkNearest(
     checked.push(...batch);
     missing -= batch.filter(({cutOff}) => !cutOff).length;
   }
+  // The shortest walk, which the card then takes, may lead past those checked.
+  const shortest =
+    checked[0]?.cutOff && (await streets.nearest(from, stations, signal));
+  if (shortest) {
+    checked.push(shortest);
+  }
   return new Map(checked.map(reach => [reach.place.id, reach]));
 }
 
 /**
- * Reorders stations that are listed nearest first: a cut-off one drops to where
- * its walk belongs among those checked. The unchecked ones follow.
+ * The card's rule, for stations listed nearest first. Cut-off ones drop below the
+ * other checked ones, and if the nearest is cut off the walks decide the whole
+ * order. Unchecked stations follow.
  */
 export function withCutOffDemoted<Listed extends Station>(
   nearest: readonly Listed[],
   reachById: ReachById,
 ): Listed[] {
-  const walkM = ({id}: Station) => reachById.get(id)?.walkM ?? Infinity;
-  const ordered = nearest.filter(({id}) => reachById.get(id)?.cutOff === false);
-  for (const station of nearest.filter(({id}) => reachById.get(id)?.cutOff)) {
-    let place = ordered.length;
-    while (place > 0 && walkM(ordered[place - 1]) > walkM(station)) {
-      place--;
-    }
-    ordered.splice(place, 0, station);
-  }
-  return ordered.concat(nearest.filter(({id}) => !reachById.has(id)));
+  const isCutOff = ({id}: Station) => reachById.get(id)?.cutOff;
+  const walkM = ({id}: Station) => reachById.get(id)?.walkM ?? Number.MAX_VALUE;
+  const checked = nearest.filter(({id}) => reachById.has(id));
+  const goesByWalk = (station: Station) =>
+    isCutOff(checked[0]) || isCutOff(station);
+
+  return checked
+    .filter(station => !goesByWalk(station))
+    .concat(
+      checked.filter(goesByWalk).sort((a, b) => walkM(a) - walkM(b)),
+      nearest.filter(({id}) => !reachById.has(id)),
+    );
 }

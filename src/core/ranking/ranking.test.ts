@@ -23,19 +23,29 @@ test('checking goes on past cut-off stations until enough can be walked to', asy
   ).toEqual(['s20', 's21', 's22']);
 });
 
-test('a cut-off station stands where its walk belongs', () => {
-  const walks = [
-    [null, true],
-    [3000, true],
-    [900, false],
-    [3500, false],
-  ];
+test.each([
+  [
+    'by distance, with the cut-off one last',
+    [500, 3000, 1200, 900],
+    's0 s2 s3 s1 s4',
+  ],
+  [
+    'by walk when the nearest is cut off',
+    [null, 3000, 1200, 900],
+    's3 s2 s1 s0 s4',
+  ],
+])('checked stations are listed %s', (_, walks, order) => {
   const checked = new Map(
-    walks.map(([walkM, cutOff], i) => [`s${i}`, {walkM, cutOff}]),
+    walks.map((walkM, i) => [
+      `s${i}`,
+      {walkM, cutOff: walkM === null || walkM === 3000},
+    ]),
   );
   expect(
-    withCutOffDemoted(stations.slice(0, 5), checked).map(({id}) => id),
-  ).toEqual(['s2', 's1', 's3', 's0', 's4']);
+    withCutOffDemoted(stations.slice(0, 5), checked)
+      .map(({id}) => id)
+      .join(' '),
+  ).toBe(order);
 });
 
 test('unreadable streets leave the straight-line answer', async () => {

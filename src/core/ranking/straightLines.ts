@@ -1,4 +1,4 @@
-import {nearestFirst} from '../geo';
+import {nearestFirst, walkSeconds, type Stretch} from '../geo';
 import type {Reach, Streets} from '../routing';
 
 const unchecked = <Place>(place: Place): Reach<Place> => ({
@@ -19,4 +19,15 @@ export function orStraightLines(streets: Streets): Streets {
         return place ? unchecked(place) : null;
       }),
   };
+}
+
+/** The walk by street where it is known, else the estimate. Null when cut off. */
+export function secondsOnFoot(
+  reach: Reach<unknown> | undefined,
+  estimate: Stretch,
+): number | null {
+  if (reach?.cutOff) {
+    return null;
+  }
+  return reach?.walkM ? walkSeconds(reach.walkM) : estimate.durationS;
 }

@@ -16,6 +16,8 @@ export const station = {
   noWalk: 'Cut off: no walking route from here',
   longWayRound: (distance: string, duration: string) =>
     `Cut off: the walk is ${distance}, ${duration}`,
+  byStreet: (distance: string, duration: string) =>
+    `By street the walk is ${distance}, ${duration}`,
   outlook: {
     likely: 'Likely still free when you arrive',
     maybe: 'May still be free when you arrive',

@@ -22,6 +22,8 @@ export const station: typeof english = {
   noWalk: 'Aislada: no hay ruta a pie desde aquí',
   longWayRound: (distance, duration) =>
     `Aislada: a pie son ${distance}, ${duration}`,
+  byStreet: (distance, duration) =>
+    `Por las calles son ${distance}, ${duration}`,
   outlook: {
     likely: 'Es probable que siga gratis al llegar',
     maybe: 'Quizá siga gratis al llegar',

@@ -8,10 +8,11 @@ import {StationSummary} from '../../component/StationSummary';
 import {Touchable} from '../../component/Touchable';
 import {space} from '../../constant';
 import {straightWalk, type LatLon} from '../../core/geo';
+import {secondsOnFoot} from '../../core/ranking';
 import type {Reach} from '../../core/routing';
 import type {LiveStation} from '../../core/stations';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useCutOffText} from '../../hooks/useCutOffText';
+import {useDetourText} from '../../hooks/useDetourText';
 import {useDistanceText} from '../../hooks/useDistanceText';
 import {formatDuration, joinFacts} from '../../localization';
 
@@ -29,14 +30,14 @@ export const NearbyRow = memo(
     const text = useText().station;
     const {showOnMap} = useAppNavigation();
     const distanceText = useDistanceText();
-    const cutOffText = useCutOffText(reach);
     const line = origin && straightWalk(origin, station);
-    const walkS = line && reach && !reach.cutOff ? line.durationS : null;
+    const detour = useDetourText(reach, line);
+    const walkS = line && reach ? secondsOnFoot(reach, line) : null;
     const howFar =
-      walkS === null
-        ? line && distanceText(line.distanceM)
-        : text.walk(formatDuration(walkS));
-
+      line &&
+      (walkS === null || detour
+        ? distanceText(line.distanceM)
+        : text.walk(formatDuration(line.durationS)));
     const place = joinFacts(label !== station.name && label, neighbourhood);
 
     function open() {
@@ -51,13 +52,16 @@ export const NearbyRow = memo(
             title={station.name}
             station={station}
             footnote={
-              cutOffText ? (
-                <AppText variant="caption" tone="danger">
-                  {cutOffText}
-                </AppText>
-              ) : (
+              <>
+                {detour && (
+                  <AppText
+                    variant="caption"
+                    tone={reach?.cutOff ? 'danger' : 'text'}>
+                    {detour}
+                  </AppText>
+                )}
                 <OutlookNote compact station={station} secondsAway={walkS} />
-              )
+              </>
             }>
             {place !== '' && (
               <AppText variant="caption" tone="muted">

@@ -9,10 +9,11 @@ import {
   type LatLon,
   type Stretch,
 } from '../../../core/geo';
+import {secondsOnFoot} from '../../../core/ranking';
 import type {Streets} from '../../../core/routing';
 import type {LiveStation} from '../../../core/stations';
 import {useFeedHealth} from '../../../hooks/feed';
-import {useCutOffText} from '../../../hooks/useCutOffText';
+import {useDetourText} from '../../../hooks/useDetourText';
 import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 import {useNow} from '../../../hooks/useNow';
 import {useStreetAnswer} from '../../../hooks/useStreetAnswer';
@@ -44,7 +45,7 @@ export function StationDetails({station, onLeave}: StationDetailsProps) {
       [station],
     ),
   )?.[0];
-  const cutOffText = useCutOffText(reach);
+  const detour = useDetourText(reach, walk);
 
   const hasNoWalk = reach?.cutOff && reach.walkM === null;
   const longestS = Math.max(
@@ -61,9 +62,9 @@ export function StationDetails({station, onLeave}: StationDetailsProps) {
 
   return (
     <>
-      <Facts station={station} walk={cutOffText ? null : walk} />
+      <Facts station={station} walk={reach?.cutOff ? null : walk} />
       <Counts station={station} />
-      {cutOffText && <Note glyph="alert">{cutOffText}</Note>}
+      {detour && <Note glyph="alert">{detour}</Note>}
       {!station.isRenting && <Note glyph="alert">{text.notRenting}</Note>}
       {!isMember && station.category === 'free' && (
         <Note glyph="info">{text.membershipNote}</Note>
@@ -73,7 +74,7 @@ export function StationDetails({station, onLeave}: StationDetailsProps) {
       {!station.isReturning && <Note glyph="info">{text.notReturning}</Note>}
       <OutlookNote
         station={station}
-        secondsAway={walk && !cutOffText ? walk.durationS : null}
+        secondsAway={walk && secondsOnFoot(reach, walk)}
       />
       <AssistTip isFree={station.category === 'free'} />
       {!isShort && actions}
