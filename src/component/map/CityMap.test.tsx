@@ -28,6 +28,7 @@ const map = props => (
     <NavigationContainer>
       <CityMap
         opening={[centre]}
+        closestFrameZoom={15.5}
         insets={{top: 0, bottom: 0}}
         stations={[station('a', 1), station('b', 2)]}
         featuredIds={[]}

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {spanAt, STREET_ZOOM, toScreen, type Stage} from '../../core/map/view';
 import type {Rig} from './camera/rig';
-import {inBrowser, toWholePixels} from './pixels';
+import {inBrowser, shiftBy} from './pixels';
 import {useStaged} from './useStaged';
 
 interface GroundProps {
@@ -25,16 +25,12 @@ const GROUND_SPAN = spanAt(STREET_ZOOM);
 /** The one view that moves and scales everything that lies on the ground. */
 export function Ground({rig: {camera, origin}, stage, children}: GroundProps) {
   const isComplete = useStaged(stage, state => state.complete);
-  const following = useAnimatedStyle(() => {
-    const {x, y} = toScreen(camera.get(), origin);
-    return {
-      transform: [
-        {translateX: toWholePixels(x)},
-        {translateY: toWholePixels(y)},
-        {scale: GROUND_SPAN / camera.get().span},
-      ],
-    };
-  });
+  const following = useAnimatedStyle(() => ({
+    transform: [
+      ...shiftBy(toScreen(camera.get(), origin)),
+      {scale: GROUND_SPAN / camera.get().span},
+    ],
+  }));
   return (
     <Animated.View
       aria-hidden

@@ -1,11 +1,15 @@
 import {PixelRatio, Platform, type ViewStyle} from 'react-native';
+import type {ScreenPoint} from '../../core/map/view';
 
 const PIXELS_PER_POINT = PixelRatio.get();
 
-/** A bitmap that lies between pixels is blurred. */
-export function toWholePixels(points: number): number {
+/** By whole pixels, since a bitmap that lies between them is blurred. */
+export function shiftBy({x, y}: ScreenPoint) {
   'worklet';
-  return Math.round(points * PIXELS_PER_POINT) / PIXELS_PER_POINT;
+  return [
+    {translateX: Math.round(x * PIXELS_PER_POINT) / PIXELS_PER_POINT},
+    {translateY: Math.round(y * PIXELS_PER_POINT) / PIXELS_PER_POINT},
+  ] as const;
 }
 
 /** CSS that makes a browser treat a view as phones already do. */

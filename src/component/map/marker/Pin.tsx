@@ -9,7 +9,7 @@ import {
   type Target,
 } from '../../../core/map/view';
 import type {Rig} from '../camera/rig';
-import {inBrowser, toWholePixels} from '../pixels';
+import {inBrowser, shiftBy} from '../pixels';
 
 interface PinboardProps {
   rig: Rig;
@@ -40,15 +40,9 @@ export function Pinboard({
   rig: {camera, origin, city},
   children,
 }: PinboardProps) {
-  const following = useAnimatedStyle(() => {
-    const {x, y} = toScreen(camera.get(), origin);
-    return {
-      transform: [
-        {translateX: toWholePixels(x)},
-        {translateY: toWholePixels(y)},
-      ],
-    };
-  });
+  const following = useAnimatedStyle(() => ({
+    transform: shiftBy(toScreen(camera.get(), origin)),
+  }));
   // TalkBack cannot reach a view outside its parent. An empty one costs nothing.
   const width = Math.ceil((city.right - origin.x) / spanAt(MAX_ZOOM));
   const height = Math.ceil((city.bottom - origin.y) / spanAt(MAX_ZOOM));
@@ -72,10 +66,10 @@ export function Pin({
   const east = x - origin.x;
   const south = y - origin.y;
   const following = useAnimatedStyle(() => ({
-    transform: [
-      {translateX: toWholePixels(east / span.get() - width / 2)},
-      {translateY: toWholePixels(south / span.get() - height / 2 - lift)},
-    ],
+    transform: shiftBy({
+      x: east / span.get() - width / 2,
+      y: south / span.get() - height / 2 - lift,
+    }),
   }));
   const zIndex = LEVELS.indexOf(level);
   return (

@@ -6,5 +6,5 @@ export type * from './marker';
 export * from './markerShape';
 export * from './markerSource';
 export * from './moves';
-export {spanOfTile} from './tilePlan';
+export {spanOfTile} from './tileGrid';
 export * from './stage';

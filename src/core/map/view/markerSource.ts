@@ -12,6 +12,7 @@ import {
 } from './camera';
 import {clusterAt} from './clusters';
 import type {Marker, StationMarker} from './marker';
+import {widenToGrid} from './tileGrid';
 
 export interface MarkerSource {
   /** The markers on screen and just off it, in an order that a pan keeps. */
@@ -28,6 +29,8 @@ export interface MarkerSource {
 export const STREET_ZOOM = 15;
 /** Points past the screen's edge in which markers and lines wait, drawn. */
 export const OFFSCREEN_MARGIN = 76;
+/** Wide enough that the edge of what is clustered changes nothing in view. */
+const CLUSTERED_MARGIN = 140;
 const COUNTED_STATIONS = 30;
 
 function boundsOf({left, top, right, bottom}: Box): Bounds {
@@ -51,20 +54,7 @@ function stationsIn(
   return found;
 }
 
-/** Whole tiles round `box`, with room enough that the cut hardly shows in it. */
-function blockAround({left, top, right, bottom}: Box, zoom: number): Box {
-  const tiles = 2 ** zoom;
-  const before = (edge: number) => Math.floor(edge * tiles - 0.25) / tiles;
-  const after = (edge: number) => Math.ceil(edge * tiles + 0.25) / tiles;
-  return {
-    left: before(left),
-    top: before(top),
-    right: after(right),
-    bottom: after(bottom),
-  };
-}
-
-/** Does no work until asked, and clusters only the zooms that are shown. */
+/** Does no work until asked, and clusters only the tiles round the view. */
 export function createMarkerSource(
   stations: readonly LiveStation[],
   featuredIds: readonly string[],
@@ -77,8 +67,15 @@ export function createMarkerSource(
     return {kind: 'station', x, y, station, featured: isFeatured(station)};
   }
 
-  function clusteredAt(zoom: number, box: Box): Marker[] {
-    const block = blockAround(box, zoom);
+  function clusteredAt(
+    zoom: number,
+    camera: Camera,
+    viewport: Viewport,
+  ): Marker[] {
+    const block = widenToGrid(
+      boxInView(camera, viewport, CLUSTERED_MARGIN),
+      zoom,
+    );
     const key = `${zoom} ${Object.values(block)}`;
     if (clustered?.key !== key) {
       const near = stationsIn(boundsOf(block), stations);
@@ -96,12 +93,13 @@ export function createMarkerSource(
       // The strip under the card serves as the bottom margin.
       const height =
         viewport.height - Math.min(viewport.bottom, OFFSCREEN_MARGIN);
-      const box = boxInView(camera, {...viewport, height}, OFFSCREEN_MARGIN);
+      const shown = {...viewport, height};
+      const box = boxInView(camera, shown, OFFSCREEN_MARGIN);
       // By half zooms, or clusters would reach twice as far as they need to.
       const zoom = Math.floor(zoomAt(camera.span) * 2) / 2;
       return zoom >= STREET_ZOOM
         ? stationsIn(boundsOf(box), stations).map(markerOf)
-        : clusteredAt(zoom, box).filter(marker => holds(box, marker));
+        : clusteredAt(zoom, camera, shown).filter(marker => holds(box, marker));
     },
 
     countedIds(camera, viewport, rider) {

@@ -2,7 +2,8 @@ import type {TileId} from '../tileFormat';
 import type {TilePicture} from '../tilePicture';
 import type {TileReader} from '../tileReader';
 import type {Scene, ScreenPoint} from './camera';
-import {missingTiles, tilesToKeep, type PlannedTile} from './tilePlan';
+import type {PlannedTile} from './tileGrid';
+import {missingTiles, tilesToKeep} from './tilePlan';
 
 export interface StagedTile extends PlannedTile {
   key: number;

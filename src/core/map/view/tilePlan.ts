@@ -1,5 +1,5 @@
-import {TILE_SIZE, type TileId} from '../tileFormat';
-import {isCovered, middleOf, overlapOf, overlaps, type Box} from './box';
+import {TILE_SIZE} from '../tileFormat';
+import {isCovered, overlapOf, overlaps, type Box} from './box';
 import {
   boxInView,
   tileScaleAt,
@@ -7,14 +7,15 @@ import {
   type Scene,
   type ScreenPoint,
 } from './camera';
-
-export interface PlannedTile {
-  id: TileId;
-  /** Points a side at which the whole tile is drawn. */
-  size: number;
-  /** The part of the world that is drawn: the tile, a half or a quarter. */
-  box: Box;
-}
+import {
+  bitmapArea,
+  isHidden,
+  middleFirst,
+  spanOfTile,
+  tilesOver,
+  widenToGrid,
+  type PlannedTile,
+} from './tileGrid';
 
 // Bitmaps are counted in screenfuls. At 390 by 844 points and 3x, 64 MB is 5.4
 // of them, and markers and the route line need the rest.
@@ -22,83 +23,12 @@ const USUAL_SCREENS = 4.2;
 const MOST_SCREENS = 4.6;
 const LOOK_AHEAD_POINTS = 120;
 
-export function bitmapArea(tiles: readonly PlannedTile[]): number {
-  return tiles.reduce(
-    (sum, {id, size, box}) =>
-      sum +
-      (box.right - box.left) * (box.bottom - box.top) * (size * 2 ** id.z) ** 2,
-    0,
-  );
-}
-
 function fits(
   tiles: readonly PlannedTile[],
   screens: number,
   {viewport}: Scene,
 ): boolean {
   return bitmapArea(tiles) <= screens * viewport.width * viewport.height;
-}
-
-/** The camera's span at which the tile is shown exactly as drawn. */
-export function spanOfTile({id, size}: PlannedTile): number {
-  return 1 / (size * 2 ** id.z);
-}
-
-function tilesOver(box: Box, z: number, size: number): PlannedTile[] {
-  const side = 2 ** -z;
-  const tiles = [];
-  for (let y = Math.floor(box.top / side); y * side < box.bottom; y++) {
-    for (let x = Math.floor(box.left / side); x * side < box.right; x++) {
-      const [left, top] = [x * side, y * side];
-      tiles.push({
-        id: {z, x, y},
-        size,
-        box: {left, top, right: left + side, bottom: top + side},
-      });
-    }
-  }
-  return tiles;
-}
-
-function widenToGrid({left, top, right, bottom}: Box, z: number): Box {
-  const side = 2 ** -z;
-  return {
-    left: Math.floor(left / side) * side,
-    top: Math.floor(top / side) * side,
-    right: Math.ceil(right / side) * side,
-    bottom: Math.ceil(bottom / side) * side,
-  };
-}
-
-function gapBetween(a: Box, b: Box): number {
-  const [from, to] = [middleOf(a), middleOf(b)];
-  return Math.hypot(from.x - to.x, from.y - to.y);
-}
-
-/** Blocks of four stay together, so that the old tile under each goes early. */
-function middleFirst<Tile extends PlannedTile>(
-  tiles: readonly Tile[],
-  view: Box,
-): Tile[] {
-  return tiles
-    .map(tile => ({
-      tile,
-      block: gapBetween(widenToGrid(tile.box, tile.id.z - 1), view),
-      own: gapBetween(tile.box, view),
-    }))
-    .sort((a, b) => a.block - b.block || a.own - b.own)
-    .map(({tile}) => tile);
-}
-
-function isHidden(
-  tile: PlannedTile,
-  by: readonly PlannedTile[],
-  view: Box,
-): boolean {
-  return isCovered(
-    overlapOf(tile.box, view),
-    by.map(({box}) => box),
-  );
 }
 
 function sharpIn<Tile extends PlannedTile>(
