@@ -11,7 +11,6 @@ import {
 } from 'react-native';
 import {radius, space} from '../constant';
 import {layout} from './layout';
-import {inBrowser} from './map/pixels';
 import {usePalette} from './ThemeProvider';
 
 interface SheetProps extends Omit<BottomSheetProps, 'children'> {
@@ -67,7 +66,7 @@ export function Sheet({
       accessibilityRole={null}
       accessibilityLabel={null}
       animationConfigs={OPENING}
-      containerStyle={styles.container}
+
       handleComponent={SheetHandle}
       backgroundComponent={SheetSurface}
       {...rest}>
@@ -81,8 +80,6 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  // A browser would scroll a hidden overflow to show a focused button.
-  container: inBrowser({overflowX: 'clip', overflowY: 'clip'}),
   surface: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -61,9 +61,11 @@ export function formatClock(
   });
 }
 
-/** "0.2 mi · 4 min walk", leaving out what is unknown. */
-export function joinFacts(
-  ...facts: (string | null | undefined | false)[]
-): string {
-  return facts.filter(Boolean).join(' · ');
+/** An unknown fact is left out. */
+export type Fact = string | null | undefined | false;
+
+export const FACT_SEPARATOR = ' · ';
+
+export function joinFacts(...facts: Fact[]): string {
+  return facts.filter(Boolean).join(FACT_SEPARATOR);
 }

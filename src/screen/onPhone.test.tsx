@@ -115,9 +115,9 @@ test.each(['timeout', 'refuse'])(
     await tap('Go');
     await tap('Walk here');
     expect(screen.getByText('Directions need a connection.')).toBeOnTheScreen();
-    expect(
-      screen.getByText('Straight-line estimate · 800 m'),
-    ).toBeOnTheScreen();
+    expect(screen.getByTestId('route-panel')).toHaveTextContent(
+      /Straight-line estimate · 800 m/,
+    );
 
     services.router.fault = null;
     await tap('Try again');

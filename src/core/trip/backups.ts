@@ -11,7 +11,7 @@ import type {LiveStation, StationBoard} from '../stations';
 import {planFromSaddle, planTrip} from './bikeNearby';
 import {threatAtTarget, threatTo} from './changes';
 import {totalOf, type RoutePlan} from './plan';
-import {isRiding, remainderOf, type Trip} from './progress';
+import {currentLeg, isRiding, remainderOf, type Trip} from './progress';
 
 const WORTHWHILE_SAVING_S = 180;
 
@@ -34,8 +34,10 @@ export async function findBackups(situation: Situation): Promise<RoutePlan[]> {
   const {streets, board, trip, from, isMember, signal} = situation;
   const target = board.byId.get(trip.target.id);
   const threat = threatTo(trip, board, isMember);
+  // A target that turned paid may still be the closest paid one.
+  const isTargetAChoice = threat && currentLeg(trip);
   const choices = board.withEbikes.filter(
-    station => threat || station !== target,
+    station => isTargetAChoice || station !== target,
   );
   const nearest = await Promise.all(
     ['free', 'paid'].map(category =>

@@ -27,7 +27,7 @@ export const station: typeof english = {
   outlook: {
     likely: 'Es probable que siga gratis al llegar',
     maybe: 'Quizá siga gratis al llegar',
-    risky: 'Bien podría no ser gratis al llegar',
+    risky: 'Puede que ya no sea gratis al llegar',
   },
   lastEbike: 'Última eléctrica',
   assistTip: {

@@ -13,6 +13,7 @@ import {SummaryCard} from './card/SummaryCard';
 import {MapTopBar} from './MapTopBar';
 import {StationSheet} from './sheet/StationSheet';
 import {useCardAnswer} from './useCardAnswer';
+import {useMapCentre} from './useMapCentre';
 import {useMapLayout} from './useMapLayout';
 import {useMarkers} from './useMarkers';
 import {useOpeningFrame} from './useOpeningFrame';
@@ -28,7 +29,7 @@ export function MapScreen() {
   const isOnTrip = useIsOnTrip();
   const map = useRef<MapHandle>(null);
 
-  const [centre, setCentre] = useState(city.centre);
+  const [centre, onRest] = useMapCentre(point === null);
   const answer = useCardAnswer(centre);
   const {opening, leaveCameraAlone} = useOpeningFrame(map, answer);
 
@@ -72,7 +73,7 @@ export function MapScreen() {
         onPress={point ? closeSheet : setPoint}
         onLongPress={setPoint}
         onGrab={leaveCameraAlone}
-        onRest={point ? undefined : setCentre}
+        onRest={onRest}
       />
       <MapTopBar isSheetOpen={selected !== null} onLayout={measure.topBar} />
       {selected === null ? (

@@ -1,5 +1,4 @@
-import {StyleSheet} from 'react-native';
-import {Card} from '../../component/Card';
+import {StyleSheet, View} from 'react-native';
 import {Glyph} from '../../component/Glyph';
 import {GlyphButton} from '../../component/GlyphButton';
 import {useText} from '../../component/LanguageProvider';
@@ -16,8 +15,7 @@ const LONGEST_QUERY = 100;
 export function SearchField({value, onChange}: SearchFieldProps) {
   const text = useText().nearby;
   return (
-    <Card style={styles.field}>
-      <Glyph name="search" tone="muted" />
+    <View style={styles.field}>
       <TextField
         aria-label={text.search}
         placeholder={text.search}
@@ -29,26 +27,29 @@ export function SearchField({value, onChange}: SearchFieldProps) {
         enterKeyHint="search"
         style={styles.input}
       />
+      <View style={styles.lens}>
+        <Glyph name="search" tone="muted" />
+      </View>
       {value !== '' && (
         <GlyphButton
           glyph="close"
           label={text.clearSearch}
           tone="muted"
           onPress={() => onChange('')}
+          style={styles.clear}
         />
       )}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
     marginHorizontal: space.page,
     marginBottom: space.md,
-    padding: 0,
-    paddingLeft: space.lg,
   },
-  input: {flex: 1, minWidth: 0},
+  input: {paddingHorizontal: 48},
+  lens: {position: 'absolute', left: space.lg, pointerEvents: 'none'},
+  clear: {position: 'absolute', right: space.xs},
 });

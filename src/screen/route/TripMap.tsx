@@ -54,6 +54,13 @@ export function TripMap({target, trip, insets, height}: TripMapProps) {
   });
   useEffect(() => onMove(), [origin]);
 
+  const onResize = useEffectEvent(
+    () => camera.current === 'following' && follow(),
+  );
+  useEffect(() => {
+    onResize();
+  }, [insets]);
+
   useEffect(() => {
     camera.current = 'overview';
   }, [target]);

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../component/AppText';
 import {Card} from '../../component/Card';
+import {Facts} from '../../component/Facts';
 import {Glyph} from '../../component/Glyph';
 import {useText} from '../../component/LanguageProvider';
 import {layout} from '../../component/layout';
@@ -12,7 +13,6 @@ import type {SavedStation} from '../../core/saved';
 import {useBoard} from '../../hooks/feed';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDeleteWithUndo, type SavedEntry} from '../../hooks/useSavedStations';
-import {joinFacts} from '../../localization';
 
 interface SavedRowProps extends SavedEntry {
   onRename: (saved: SavedStation) => void;
@@ -29,15 +29,17 @@ export function SavedRow({saved, station, onRename}: SavedRowProps) {
   const summary = (
     <StationSummary title={saved.label} station={station}>
       {name !== saved.label && <AppText variant="caption">{name}</AppText>}
-      <AppText variant="caption" tone="muted">
-        {station
-          ? joinFacts(
-              text.station.ebikes(station.ebikes),
-              text.station.classic(station.classic),
-              text.station.docks(station.docksAvailable),
-            )
-          : absence}
-      </AppText>
+      <Facts
+        facts={
+          station
+            ? [
+                text.station.ebikes(station.ebikes),
+                text.station.classic(station.classic),
+                text.station.docks(station.docksAvailable),
+              ]
+            : [absence]
+        }
+      />
     </StationSummary>
   );
   const actions = [

@@ -1,13 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../component/AppText';
 import {Button} from '../../../component/Button';
+import {Facts} from '../../../component/Facts';
 import {useText} from '../../../component/LanguageProvider';
 import {layout} from '../../../component/layout';
 import {space} from '../../../constant';
 import type {LiveStation} from '../../../core/stations';
 import {useWalk} from '../../../hooks/useWalk';
-import {useWalkText} from '../../../hooks/useWalkText';
-import {joinFacts} from '../../../localization';
+import {useWalkFacts} from '../../../hooks/useWalkFacts';
 
 interface LeadStationProps {
   station: LiveStation;
@@ -17,7 +17,7 @@ interface LeadStationProps {
 
 export function LeadStation({station, caption, onGo}: LeadStationProps) {
   const text = useText();
-  const walkText = useWalkText(useWalk(station));
+  const walkFacts = useWalkFacts(useWalk(station));
   return (
     <View style={[layout.row, styles.lead]}>
       <View accessible style={layout.fill}>
@@ -27,9 +27,7 @@ export function LeadStation({station, caption, onGo}: LeadStationProps) {
           </AppText>
         )}
         <AppText variant="strong">{station.name}</AppText>
-        <AppText variant="caption" tone="muted">
-          {joinFacts(walkText, text.station.ebikes(station.ebikes))}
-        </AppText>
+        <Facts facts={[...walkFacts, text.station.ebikes(station.ebikes)]} />
       </View>
       <Button label={text.home.go} onPress={onGo} style={styles.go} />
     </View>

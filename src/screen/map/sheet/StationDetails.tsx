@@ -1,5 +1,5 @@
 import {useCallback} from 'react';
-import {AppText} from '../../../component/AppText';
+import {Facts} from '../../../component/Facts';
 import {useText} from '../../../component/LanguageProvider';
 import {Note} from '../../../component/Note';
 import {OutlookNote} from '../../../component/OutlookNote';
@@ -18,8 +18,8 @@ import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 import {useNow} from '../../../hooks/useNow';
 import {useStreetAnswer} from '../../../hooks/useStreetAnswer';
 import {useWalk} from '../../../hooks/useWalk';
-import {useWalkText} from '../../../hooks/useWalkText';
-import {formatAge, joinFacts} from '../../../localization';
+import {useWalkFacts} from '../../../hooks/useWalkFacts';
+import {formatAge} from '../../../localization';
 import {useSetting} from '../../../redux';
 import {AssistTip} from './AssistTip';
 import {Counts} from './Counts';
@@ -62,7 +62,7 @@ export function StationDetails({station, onLeave}: StationDetailsProps) {
 
   return (
     <>
-      <Facts station={station} walk={reach?.cutOff ? null : walk} />
+      <WalkAndReport station={station} walk={reach?.cutOff ? null : walk} />
       <Counts station={station} />
       {detour && <Note glyph="alert">{detour}</Note>}
       {!station.isRenting && <Note glyph="alert">{text.notRenting}</Note>}
@@ -82,7 +82,13 @@ export function StationDetails({station, onLeave}: StationDetailsProps) {
   );
 }
 
-function Facts({station, walk}: {station: LiveStation; walk: Stretch | null}) {
+function WalkAndReport({
+  station,
+  walk,
+}: {
+  station: LiveStation;
+  walk: Stretch | null;
+}) {
   const text = useText().station;
   const {clockOffsetMs} = useFeedHealth();
   const now = useNow(REPORT_TICK_MS);
@@ -92,9 +98,5 @@ function Facts({station, walk}: {station: LiveStation; walk: Stretch | null}) {
       : text.reported(
           formatAge(now - clockOffsetMs - station.lastReported * 1000),
         );
-  return (
-    <AppText variant="caption" tone="muted">
-      {joinFacts(useWalkText(walk), reported)}
-    </AppText>
-  );
+  return <Facts facts={[...useWalkFacts(walk), reported]} />;
 }

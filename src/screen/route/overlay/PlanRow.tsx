@@ -1,14 +1,15 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../component/AppText';
 import {Glyph} from '../../../component/Glyph';
+import {Facts} from '../../../component/Facts';
 import {useText} from '../../../component/LanguageProvider';
 import {layout} from '../../../component/layout';
+import {StatusTag} from '../../../component/StatusTag';
 import {usePalette} from '../../../component/ThemeProvider';
 import {Touchable} from '../../../component/Touchable';
 import {space} from '../../../constant';
 import {totalOf, type RoutePlan} from '../../../core/trip';
-import {formatDuration, joinFacts} from '../../../localization';
-import {StatusTag} from '../../../component/StatusTag';
+import {formatDuration} from '../../../localization';
 
 interface PlanRowProps {
   plan: RoutePlan;
@@ -29,14 +30,17 @@ export function PlanRow({plan: {legs, target}, onPress}: PlanRowProps) {
         <AppText variant="label" tone="onPaper">
           {target.name}
         </AppText>
-        <AppText variant="caption" tone="onPaperMuted">
-          {stop === 'target'
-            ? joinFacts(
-                text.station.walk(duration),
-                text.station.ebikes(target.ebikes),
-              )
-            : joinFacts(duration, text.trip.via[stop](to.name))}
-        </AppText>
+        <Facts
+          tone="onPaperMuted"
+          facts={
+            stop === 'target'
+              ? [
+                  text.station.walk(duration),
+                  text.station.ebikes(target.ebikes),
+                ]
+              : [duration, text.trip.via[stop](to.name)]
+          }
+        />
       </View>
       <StatusTag station={target} outline="onPaperMuted" />
       <Glyph name="chevron" tone="onPaperMuted" />

@@ -3,6 +3,7 @@ import {Platform} from 'react-native';
 import {AppText} from '../../../component/AppText';
 import {Button} from '../../../component/Button';
 import {Card} from '../../../component/Card';
+import {Facts} from '../../../component/Facts';
 import {useText} from '../../../component/LanguageProvider';
 import {Note} from '../../../component/Note';
 import {Waiting} from '../../../component/Waiting';
@@ -13,7 +14,6 @@ import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useIsForeground} from '../../../hooks/useIsForeground';
 import {useLinkFailureToast} from '../../../hooks/useLinkFailureToast';
 import {useServices} from '../../../hooks/useServices';
-import {joinFacts} from '../../../localization';
 import {useSetting} from '../../../redux';
 import {PanelHeading} from './PanelHeading';
 
@@ -37,7 +37,9 @@ export function Arrival({target}: ArrivalProps) {
   return (
     <>
       <PanelHeading title={text.trip.arrived}>
-        {joinFacts(target.name, station && text.station.ebikes(station.ebikes))}
+        <Facts
+          facts={[target.name, station && text.station.ebikes(station.ebikes)]}
+        />
       </PanelHeading>
       <Card testID="arrival-guidance">
         {guidance === 'checking' ? (

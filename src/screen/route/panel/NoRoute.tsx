@@ -1,5 +1,6 @@
 import {Banner} from '../../../component/Banner';
 import {Button} from '../../../component/Button';
+import {Facts} from '../../../component/Facts';
 import {useText} from '../../../component/LanguageProvider';
 import {useUserPoint} from '../../../component/LocationProvider';
 import {Waiting} from '../../../component/Waiting';
@@ -8,7 +9,7 @@ import type {Station} from '../../../core/stations';
 import {useDistanceText} from '../../../hooks/useDistanceText';
 import {useLinkFailureToast} from '../../../hooks/useLinkFailureToast';
 import {useServices} from '../../../hooks/useServices';
-import {formatDuration, joinFacts} from '../../../localization';
+import {formatDuration} from '../../../localization';
 import type {PlanFailure} from '../usePlannedTrip';
 import {PanelHeading} from './PanelHeading';
 
@@ -31,8 +32,11 @@ export function NoRoute({target, failure, onRetry}: NoRouteProps) {
     <>
       <PanelHeading
         title={estimate ? formatDuration(estimate.durationS) : target.name}>
-        {estimate &&
-          joinFacts(text.route.estimate, distanceText(estimate.distanceM))}
+        {estimate && (
+          <Facts
+            facts={[text.route.estimate, distanceText(estimate.distanceM)]}
+          />
+        )}
       </PanelHeading>
       {failure ? (
         <>

@@ -21,9 +21,7 @@ export function PanelHeading({title, children}: PanelHeadingProps) {
         <AppText variant="title" role="heading">
           {title}
         </AppText>
-        <AppText variant="caption" tone="muted">
-          {children}
-        </AppText>
+        {children}
       </Squeezable>
       <Button
         kind="plain"

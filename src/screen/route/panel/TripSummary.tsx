@@ -1,18 +1,19 @@
 import {View} from 'react-native';
+import {Facts} from '../../../component/Facts';
 import {FeedAge} from '../../../component/FeedAge';
 import {useText} from '../../../component/LanguageProvider';
 import {layout} from '../../../component/layout';
 import {LinkButton} from '../../../component/LinkButton';
 import {Note} from '../../../component/Note';
 import {OutlookNote} from '../../../component/OutlookNote';
+import type {Stretch} from '../../../core/geo';
 import {remainderOf, type NoRideReason, type Trip} from '../../../core/trip';
 import {useBoard} from '../../../hooks/feed';
 import {useDistanceText} from '../../../hooks/useDistanceText';
 import {useNow} from '../../../hooks/useNow';
 import {useServices} from '../../../hooks/useServices';
-import {formatClock, formatDuration, joinFacts} from '../../../localization';
+import {formatClock, formatDuration} from '../../../localization';
 import {useSetting} from '../../../redux';
-import type {Stretch} from '../../../core/geo';
 import {LegRow} from './LegRow';
 import {PanelHeading} from './PanelHeading';
 
@@ -68,10 +69,6 @@ function DistanceAndClock({distanceM, durationS}: Stretch) {
   const {locale} = useServices();
   const distanceText = useDistanceText();
   const arrival = useNow(CLOCK_TICK_MS) + durationS * 1000;
-  return joinFacts(
-    distanceText(distanceM),
-    text.route.arrive(
-      formatClock(arrival, text.localeTag, locale.uses24HourClock()),
-    ),
-  );
+  const clock = formatClock(arrival, text.localeTag, locale.uses24HourClock());
+  return <Facts facts={[distanceText(distanceM), text.route.arrive(clock)]} />;
 }
