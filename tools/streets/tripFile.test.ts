@@ -13,7 +13,7 @@ const read = text => readTrips(Buffer.from(text));
 
 test.each([
   ['plain CSV', CSV],
-  ['a BOM and mixed line ends', `\ufeff${HEADER}\r\n${ROW}\n\n`],
+  ['a BOM and mixed line ends', `\ufeff\r\n${HEADER}\n${ROW}\r`],
   ['UTF-16', Buffer.from(`\ufeff${CSV}`, 'utf16le')],
   ['tabs', CSV.replaceAll(',', '\t')],
   ['decimal commas', CSV.replaceAll(',', ';').replaceAll('.', ',')],

@@ -39,7 +39,8 @@ function rowsOf(csv: Buffer, delimiter: string): string[][] {
   return parse(csv, {
     bom: true,
     delimiter,
-    cast: field => field.trim(),
+    record_delimiter: ['\r\n', '\n', '\r'],
+    cast: field => field.normalize('NFKC').trim(),
     relax_column_count: true,
     relax_quotes: true,
     skip_records_with_empty_values: true,

@@ -1,4 +1,5 @@
 import type {PackPart} from '../../pack';
+import {createRecentCache} from '../../recentCache';
 import type {TravelMode} from '../router';
 import {pieceName, type PieceFile, type StreetIndex} from './format';
 import {Grid} from './grid';
@@ -14,7 +15,7 @@ export class Graph {
   readonly networks: number[][];
   private readonly part: PackPart<StreetIndex>;
   private readonly mode: TravelMode;
-  private readonly kept = new Map<number, Promise<Piece>>();
+  private readonly kept = createRecentCache<number, Piece>(MOST_PIECES_KEPT);
 
   constructor(part: PackPart<StreetIndex>, mode: TravelMode) {
     this.grid = new Grid(part.index.bounds, mode);
@@ -24,22 +25,9 @@ export class Graph {
   }
 
   piece(cell: number): Promise<Piece> {
-    const {kept} = this;
-    const piece = kept.get(cell) ?? this.read(cell);
-    kept.delete(cell);
-    kept.set(cell, piece);
-    if (kept.size > MOST_PIECES_KEPT) {
-      const [leastRecent] = kept.keys();
-      kept.delete(leastRecent);
-    }
-    return piece;
-  }
-
-  private read(cell: number): Promise<Piece> {
-    const piece = this.part
-      .read(pieceName(this.mode, cell))
-      .then(file => decodePiece(cell, file as PieceFile));
-    piece.catch(() => this.kept.delete(cell));
-    return piece;
+    return this.kept.get(cell, async () => {
+      const file = await this.part.read(pieceName(this.mode, cell));
+      return decodePiece(cell, file as PieceFile);
+    });
   }
 }

@@ -23,17 +23,13 @@ export function unpackIntegers(text: string): Int32Array {
   const digitValues = DIGIT_VALUES;
   const values = new Int32Array(length);
   let count = 0;
-  let bits = 0;
-  let shift = 0;
-  for (let i = 0; i < length; i++) {
-    const digit = digitValues[text.charCodeAt(i)];
-    bits |= (digit & 31) << shift;
-    if (digit > 31) {
-      shift += 5;
-    } else {
-      values[count++] = bits & 1 ? -(bits >> 1) : bits >> 1;
-      bits = shift = 0;
+  for (let i = 0; i < length; count++) {
+    let bits = digitValues[text.charCodeAt(i++)];
+    for (let shift = 5; bits >> shift && i < length; shift += 5) {
+      // The 1 takes away the last digit's "more" bit.
+      bits += (digitValues[text.charCodeAt(i++)] - 1) << shift;
     }
+    values[count] = bits & 1 ? -(bits >> 1) : bits >> 1;
   }
   return values.slice(0, count);
 }

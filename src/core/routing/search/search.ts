@@ -8,13 +8,7 @@ import {
   type Point,
 } from '../graph';
 import type {Pace} from './pace';
-import {
-  costOf,
-  directPassage,
-  rampsOf,
-  wholeArc,
-  type Passage,
-} from './passage';
+import {costOf, directPassage, rampsOf} from './passage';
 import {networkOf, type Anchor} from './snap';
 
 /** A bucket spans about 10 m of estimated cost. */

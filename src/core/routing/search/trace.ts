@@ -1,4 +1,4 @@
-import {COST_PER_M, NODE_BITS, NODE_MASK} from '../graph';
+import {COST_PER_M, NODE_BITS} from '../graph';
 import type {Pace} from './pace';
 import {
   costOf,
@@ -6,15 +6,16 @@ import {
   rampsOf,
   wholeArc,
   type Passage,
+  type Ramp,
 } from './passage';
 import type {Search} from './search';
 import type {Anchor} from './snap';
-import {Trails} from './trails';
+import {Trails, type Trail} from './trails';
 
 const TRAILS_PER_BURST = 300;
 
 /** How much dearer than the cheapest route a simpler one may be. */
-export function allowanceOver(leastCost: number): number {
+function allowanceOver(leastCost: number): number {
   return Math.min(leastCost * 0.03, 150 * COST_PER_M);
 }
 
@@ -36,7 +37,11 @@ export async function trace(
   const mostCost = Math.floor(leastCost + allowanceOver(leastCost));
   await search.widen(mostCost);
 
-  const firstRamps = rampsOf(search.start, 'start');
+  const firstPassages = new Map(
+    rampsOf(search.start, 'start')
+      .filter(({id, cost}) => cost === search.costAt(id))
+      .map(({id, passage}) => [id, passage]),
+  );
   const lastRamps = rampsOf(goal, 'goal');
   const trails = new Trails(search, mostCost);
   for (const {id, cost} of lastRamps) {
@@ -50,26 +55,29 @@ export async function trace(
     });
   }
   for (let count = 1; ; count++) {
-    let trail = trails.next();
-    const first = firstRamps.find(
-      ramp => ramp.id === trail.id && ramp.cost === search.costAt(ramp.id),
-    );
+    const trail = trails.next();
+    const first = firstPassages.get(trail.id);
     if (first) {
-      const passages = [first.passage];
-      for (; trail.rest; trail = trail.rest) {
-        if (trail.arc >= 0) {
-          const {piece} = search.visits[trail.id >> NODE_BITS]!;
-          passages.push(wholeArc(piece, trail.arc));
-        }
-      }
-      const last = lastRamps.find(
-        ramp => ramp.id === trail.id && ramp.cost === trail.cost,
-      )!;
-      return [...passages, last.passage];
+      return [first, ...passagesOf(trail, search, lastRamps)];
     }
     trails.extend(trail);
     if (count % TRAILS_PER_BURST === 0) {
       await pace();
     }
   }
+}
+
+function passagesOf(trail: Trail, search: Search, lastRamps: Ramp[]) {
+  const passages: Passage[] = [];
+  let end = trail;
+  for (; end.rest; end = end.rest) {
+    if (end.arc >= 0) {
+      const {piece} = search.visits[end.id >> NODE_BITS]!;
+      passages.push(wholeArc(piece, end.arc));
+    }
+  }
+  const last = lastRamps.find(
+    ({id, cost}) => id === end.id && cost === end.cost,
+  )!;
+  return [...passages, last.passage];
 }

@@ -8,9 +8,11 @@ const STEP_COST = 25 * COST_PER_M;
 const UNNAMED_SURCHARGE = 0.05;
 /** An edge this short is part of a corner, whatever its name. */
 const CORNER_M = 15;
+/** The way still to go will have steps too. Expecting some saves much work. */
+const LIKELY_EFFORT = 1.05;
 
 /** A way from a node to the goal. */
-interface Trail {
+export interface Trail {
   id: number;
   cost: number;
   /** The cost, with what its steps and unnamed ways add. */
@@ -34,25 +36,28 @@ export class Trails {
     this.mostCost = mostCost;
   }
 
-  add(trail: Trail): void {
-    const costBefore = this.search.costAt(trail.id);
-    if (costBefore + trail.cost <= this.mostCost && !this.isBeaten(trail)) {
-      this.queue.push(trail, costBefore + trail.effort);
+  add(trail: Trail, costBefore = this.search.costAt(trail.id)): void {
+    if (costBefore + trail.cost <= this.mostCost) {
+      this.queue.push(trail, (costBefore * LIKELY_EFFORT + trail.effort) | 0);
     }
   }
 
   /** There is always one, since each can go on by the search's own way. */
   next(): Trail {
-    return this.queue.pop()!;
+    for (;;) {
+      const trail = this.queue.pop()!;
+      const rivals = this.extended.get(trail.id);
+      if (!rivals || !isBeaten(trail, rivals)) {
+        this.extended.set(trail.id, rivals ? rivals.concat(trail) : [trail]);
+        return trail;
+      }
+    }
   }
 
   extend(rest: Trail): void {
-    if (this.isBeaten(rest)) {
-      return;
-    }
     const {id, cost, effort, street} = rest;
-    this.extended.set(id, this.extended.get(id)?.concat(rest) ?? [rest]);
-    const {piece, cost: costBefore} = this.search.visits[id >> NODE_BITS]!;
+    const visit = this.search.visits[id >> NODE_BITS]!;
+    const {piece} = visit;
     const {nextArc, head, arcCost} = piece;
     const node = id & NODE_MASK;
     if (piece.twin[node] >= 0) {
@@ -62,32 +67,38 @@ export class Trails {
     for (let back = piece.firstArc[node]; back >= 0; back = nextArc[back]) {
       const arc = back ^ 1;
       const added = arcCost[arc];
-      if (costBefore[head[back]] + added <= spare) {
-        const kind = piece.kinds[piece.kindOf[arc >> 1]];
-        const isTold =
-          kind.way !== 'crossing' && piece.spanM[arc >> 1] > CORNER_M;
-        const isStep = isTold && street !== undefined && kind.street !== street;
-        const surcharge =
-          isTold && !kind.street ? added * UNNAMED_SURCHARGE : 0;
-        this.add({
+      const costBefore = visit.cost[head[back]];
+      if (costBefore + added <= spare && back !== rest.arc) {
+        const trail = {
           id: id - node + head[back],
           cost: cost + added,
-          effort: (effort + added + surcharge + (isStep ? STEP_COST : 0)) | 0,
-          street: isTold ? kind.street : street,
+          effort: effort + added,
+          street,
           arc,
           rest,
-        });
+        };
+        const kind = piece.kinds[piece.kindOf[arc >> 1]];
+        if (kind.way !== 'crossing' && piece.spanM[arc >> 1] > CORNER_M) {
+          trail.street = kind.street;
+          if (street !== undefined && street !== kind.street) {
+            trail.effort += STEP_COST;
+          }
+          if (kind.street === null) {
+            trail.effort += Math.round(added * UNNAMED_SURCHARGE);
+          }
+        }
+        this.add(trail, costBefore);
       }
     }
   }
+}
 
-  /** By an easier trail from its node on its street, or a whole step easier. */
-  private isBeaten({id, effort, street}: Trail): boolean {
-    const rivals = this.extended.get(id);
-    return (
-      rivals !== undefined &&
-      (rivals[0].effort + STEP_COST <= effort ||
-        rivals.some(rival => rival.street === street))
-    );
+/** By an earlier trail from its node on its street, or one a whole step easier. */
+function isBeaten({effort, street}: Trail, rivals: Trail[]): boolean {
+  for (let i = 0; i < rivals.length; i++) {
+    if (rivals[i].street === street || rivals[i].effort + STEP_COST <= effort) {
+      return true;
+    }
   }
+  return false;
 }

@@ -7,7 +7,7 @@ import {
 } from '../graph';
 
 /** A direction is taken over this far, to see past a sidewalk's kinks. */
-const SIGHT_M = 20;
+const SIGHT_M = 30;
 
 /** A part of a course, by distance along it. */
 export interface Span {

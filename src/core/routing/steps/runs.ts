@@ -8,8 +8,8 @@ export const TURN_DEGREES = 55;
 const LEAST_NAMED_M = 30;
 const LEAST_UNNAMED_M = 40;
 const LEAST_STAIRS_M = 8;
-/** A route's first and last streets matter even when little of them is used. */
-const LEAST_AT_AN_END_M = 15;
+/** Less will do for a route's first and last streets, and for a dogleg. */
+const LEAST_NEEDED_M = 15;
 
 /** A part of a route, from one junction to the next. */
 export interface Stretch extends Pick<EdgeKind, 'street' | 'way'> {
@@ -25,9 +25,8 @@ export function mainRuns(stretches: readonly Stretch[], course: Course): Run[] {
   const ways = runs.filter(run => run.way !== 'crossing');
   const main: Run[] = [];
   let minor: Run[] = [];
-  // Many short runs together, as through a plaza, count as one.
-  const closeMinor = () => {
-    if (minor.reduce((sum, run) => sum + metresOf(run), 0) >= LEAST_UNNAMED_M) {
+  const closeMinor = (next?: Run) => {
+    if (matterTogether(minor, main[main.length - 1], next)) {
       main.push(asOne(minor));
     }
     minor = [];
@@ -35,7 +34,7 @@ export function mainRuns(stretches: readonly Stretch[], course: Course): Run[] {
   ways.forEach((run, i) => {
     const isAtAnEnd = i === 0 || i === ways.length - 1;
     if (metresOf(run) >= leastMetres(run, isAtAnEnd)) {
-      closeMinor();
+      closeMinor(run);
       main.push(run);
     } else {
       minor.push(run);
@@ -82,9 +81,21 @@ function leastMetres({street, way}: Run, isAtAnEnd: boolean): number {
     return LEAST_STAIRS_M;
   }
   if (isAtAnEnd) {
-    return LEAST_AT_AN_END_M;
+    return LEAST_NEEDED_M;
   }
   return street ? LEAST_NAMED_M : LEAST_UNNAMED_M;
+}
+
+/** Short runs count as one through a plaza, or as a dogleg between streets. */
+function matterTogether(minor: Run[], before?: Run, after?: Run): boolean {
+  const metres = minor.reduce((sum, run) => sum + metresOf(run), 0);
+  const isDogleg =
+    before &&
+    after &&
+    before.street !== after.street &&
+    after.fromM - before.toM >= LEAST_NAMED_M &&
+    minor.every(run => run.street);
+  return metres >= (isDogleg ? LEAST_NEEDED_M : LEAST_UNNAMED_M);
 }
 
 function asOne(runs: Run[]): Run {
