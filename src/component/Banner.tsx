@@ -30,6 +30,7 @@ export function Banner({
     <View
       style={[
         layout.wrappingRow,
+        layout.floating,
         styles.banner,
         {backgroundColor: palette[fill]},
       ]}>

@@ -47,11 +47,7 @@ export function TripSummary({trip, noRide, onFinishLeg}: TripSummaryProps) {
       {target && (
         <OutlookNote station={target} secondsAway={remainder.durationS} />
       )}
-      {hasRideAhead && trip.target.category === 'free' && (
-        <Note glyph="info" tone="muted">
-          {text.dockFirst}
-        </Note>
-      )}
+
       <View style={layout.wrappingRow}>
         <FeedAge />
         <LinkButton
@@ -60,6 +56,11 @@ export function TripSummary({trip, noRide, onFinishLeg}: TripSummaryProps) {
           onPress={onFinishLeg}
         />
       </View>
+      {hasRideAhead && target?.category === 'free' && (
+        <Note glyph="info" tone="muted">
+          {text.dockFirst}
+        </Note>
+      )}
     </>
   );
 }
