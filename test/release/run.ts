@@ -9,6 +9,7 @@ import {hasDataFolder} from '../../tools/dataFolder';
 import {ensureNewYorkPack, packFolder} from '../../tools/pack';
 import {bundle, compile, type PhonePlatform} from './bundle';
 import {entryForCity, entryWithoutPack, GENERATED_ENTRY} from './entry';
+import {checkFonts} from './fonts';
 import {checkNativeLibraries} from './nativeLibraries';
 import {checkSources} from './sources';
 
@@ -46,6 +47,7 @@ async function checkBadPacksAreRefused() {
 }
 
 async function checkRelease() {
+  checkFonts();
   const libraries = await checkNativeLibraries(scratch);
   console.log(`${libraries} native libraries are autolinked and pass codegen.`);
 
