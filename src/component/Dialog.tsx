@@ -19,10 +19,17 @@ interface DialogProps {
   title: string;
   confirm: LabelledAction & {kind: 'main' | 'danger'};
   onCancel: () => void;
+  onShow?: () => void;
   children: ReactNode;
 }
 
-export function Dialog({title, confirm, onCancel, children}: DialogProps) {
+export function Dialog({
+  title,
+  confirm,
+  onCancel,
+  onShow,
+  children,
+}: DialogProps) {
   const palette = usePalette();
   const text = useText();
   const {top} = useSafeAreaInsets();
@@ -33,6 +40,7 @@ export function Dialog({title, confirm, onCancel, children}: DialogProps) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
+      onShow={onShow}
       onRequestClose={onCancel}>
       <KeyboardAvoidingView
         behavior="padding"

@@ -15,5 +15,7 @@ export function Squeezable({downTo, children}: SqueezableProps) {
 }
 
 const styles = StyleSheet.create({
-  text: {flexGrow: 1, flexShrink: 1},
+  // No flexShrink: Yoga zeroes the basis of a lone child that both grows and
+  // shrinks, and the row would then never wrap on a phone.
+  text: {flexGrow: 1, maxWidth: '100%'},
 });

@@ -1,8 +1,13 @@
+import type {Ref} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 import {fonts, MAX_FONT_SCALE, radius, space} from '../constant';
 import {usePalette, useThemeName} from './ThemeProvider';
 
-export function TextField({style, ...rest}: TextInputProps) {
+interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({style, ...rest}: TextFieldProps) {
   const palette = usePalette();
   const theme = useThemeName();
   return (

@@ -1,4 +1,4 @@
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import {
@@ -7,6 +7,7 @@ import {
   type NoticeContent,
 } from '../component/PaperNotice';
 import {space} from '../constant';
+import {announce} from '../device/announce';
 
 const READING_MS = 5000;
 const ACTING_MS = 8000;
@@ -27,7 +28,7 @@ export function showToast({action, ...content}: NoticeContent): void {
     visibilityTime: action ? ACTING_MS : READING_MS,
     props,
   });
-  AccessibilityInfo.announceForAccessibility(spokenForm(content));
+  announce(spokenForm(content));
 }
 
 const layouts = {

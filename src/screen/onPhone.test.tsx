@@ -15,9 +15,11 @@ const elm = free('Elm', offset(start, 800));
 const oak = free('Oak', offset(start, 900, 90));
 const card = () => within(screen.getByTestId('summary-card'));
 const spoken = () =>
-  AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+  AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.flat();
 
-beforeEach(() => AccessibilityInfo.announceForAccessibility.mockClear());
+beforeEach(() =>
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear(),
+);
 
 test('while locating the card names no station, and a lost fix is owned up to', async () => {
   const app = setUpApp([elm]);

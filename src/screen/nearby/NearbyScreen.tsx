@@ -1,6 +1,12 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
-import {FlatList, Keyboard, StyleSheet, View} from 'react-native';
+import {
+  FlatList,
+  Keyboard,
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {Banner} from '../../component/Banner';
 import {FeedAge} from '../../component/FeedAge';
 import {FilterToggle} from '../../component/FilterToggle';
@@ -35,44 +41,48 @@ export function NearbyScreen() {
   }, [query]);
 
   return (
-    <Page title={text.common.tabs.nearby} aside={<FeedAge />}>
-      <SearchField value={typed} onChange={setTyped} />
-      <FlatList
-        ref={list}
-        data={stations}
-        renderItem={({item}) => (
-          <NearbyRow
-            station={item}
-            label={labels.get(item.id)}
-            neighbourhood={neighbourhoodOf?.(item)}
-            origin={origin}
-            reach={reachById?.get(item.id)}
-          />
-        )}
-        ListHeaderComponent={
-          <View style={layout.stack}>
-            {query === '' && <FilterToggle fill="card" style={styles.filter} />}
-            <FreshnessBanner />
-            {!origin && status !== 'locating' && (
-              <Banner
-                glyph="locationOff"
-                message={text.nearby.fromCityCentre}
-              />
-            )}
-          </View>
-        }
-        ListEmptyComponent={
-          <NoRows isLooking={!stations} isSearch={query !== ''} />
-        }
-        refreshControl={usePullToRefresh()}
-        initialNumToRender={ROWS_ON_A_SCREEN}
-        maxToRenderPerBatch={ROWS_ON_A_SCREEN}
-        windowSize={SCREENS_KEPT_DRAWN}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
-        contentContainerStyle={pageContentStyle}
-      />
-    </Page>
+    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <Page title={text.common.tabs.nearby} aside={<FeedAge />}>
+        <SearchField value={typed} onChange={setTyped} />
+        <FlatList
+          ref={list}
+          data={stations}
+          renderItem={({item}) => (
+            <NearbyRow
+              station={item}
+              label={labels.get(item.id)}
+              neighbourhood={neighbourhoodOf?.(item)}
+              origin={origin}
+              reach={reachById?.get(item.id)}
+            />
+          )}
+          ListHeaderComponent={
+            <View style={layout.stack}>
+              {query === '' && (
+                <FilterToggle fill="card" style={styles.filter} />
+              )}
+              <FreshnessBanner />
+              {!origin && status !== 'locating' && (
+                <Banner
+                  glyph="locationOff"
+                  message={text.nearby.fromCityCentre}
+                />
+              )}
+            </View>
+          }
+          ListEmptyComponent={
+            <NoRows isLooking={!stations} isSearch={query !== ''} />
+          }
+          refreshControl={usePullToRefresh()}
+          initialNumToRender={ROWS_ON_A_SCREEN}
+          maxToRenderPerBatch={ROWS_ON_A_SCREEN}
+          windowSize={SCREENS_KEPT_DRAWN}
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={Keyboard.dismiss}
+          contentContainerStyle={pageContentStyle}
+        />
+      </Page>
+    </KeyboardAvoidingView>
   );
 }
 

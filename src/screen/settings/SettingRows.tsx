@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../component/AppText';
 import {GlyphButton} from '../../component/GlyphButton';
 import {useText} from '../../component/LanguageProvider';
@@ -9,6 +9,7 @@ import {Squeezable} from '../../component/Squeezable';
 import {usePalette} from '../../component/ThemeProvider';
 import {Touchable} from '../../component/Touchable';
 import {radius, space} from '../../constant';
+import {announce} from '../../device/announce';
 import {formatDuration} from '../../localization';
 import {LONG_WALK_MINUTES, useSetting, type Settings} from '../../redux';
 
@@ -96,9 +97,7 @@ export function LongWalkRow() {
 
   function change(by: number) {
     setMinutes(minutes + by);
-    AccessibilityInfo.announceForAccessibility(
-      formatDuration((minutes + by) * 60),
-    );
+    announce(formatDuration((minutes + by) * 60));
   }
 
   return (
