@@ -29,6 +29,8 @@ export function RootStack() {
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
+          // Or iOS 26 would end a trip on any rightward pan of its map.
+          fullScreenGestureEnabled: false,
           animation: reducedMotion ? 'none' : 'default',
         }}>
         {(onboarded ? mainRoutes : routeTable.beforeTabs).map(

@@ -7,12 +7,12 @@ import {MapButtons} from '../../component/MapButtons';
 import type {LatLon} from '../../core/geo';
 import type {Station} from '../../core/stations';
 import {useBoard} from '../../hooks/feed';
-import {useIsOnTrip} from '../../hooks/useIsOnTrip';
 import {useServices} from '../../hooks/useServices';
 import {SummaryCard} from './card/SummaryCard';
 import {MapTopBar} from './MapTopBar';
 import {StationSheet} from './sheet/StationSheet';
 import {useCardAnswer} from './useCardAnswer';
+import {useIsCovered} from './useIsCovered';
 import {useMapCentre} from './useMapCentre';
 import {useMapLayout} from './useMapLayout';
 import {useMarkers} from './useMarkers';
@@ -26,7 +26,7 @@ export function MapScreen() {
   const board = useBoard();
   const point = useUserPoint();
   const {setManualPoint} = useWhereabouts();
-  const isOnTrip = useIsOnTrip();
+  const isCovered = useIsCovered();
   const map = useRef<MapHandle>(null);
 
   const [centre, onRest] = useMapCentre(point === null);
@@ -63,7 +63,7 @@ export function MapScreen() {
     <View style={layout.fill} onLayout={measure.screen}>
       <CityMap
         ref={map}
-        covered={isOnTrip}
+        covered={isCovered}
         opening={opening}
         closestFrameZoom={STREET_ZOOM}
         insets={insets}
