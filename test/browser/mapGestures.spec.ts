@@ -85,7 +85,7 @@ test.beforeEach(async ({page, app, feed}) => {
   feed.setStations([
     station('free', 0.004, 0.004, 0),
     station('a', 0.002, 0.002, 3),
-    station('b', 0.002, 0.0029, 3),
+    station('b', 0.002, 0.00255, 3),
   ]);
   await app.open({at: townHall});
   await page.getByTestId('marker-free').waitFor();
@@ -170,6 +170,16 @@ test('a tap beside two markers opens the nearer, after a pan too', async ({
   ];
   expect(gap(a, b)).toBeLessThan(38);
   await page.touchscreen.tap((a.x + b.x) / 2 - 3, a.y + 19);
+  await expect(page.getByTestId('station-sheet')).toContainText('Station a');
+});
+
+test('a marker can be clicked inside its neighbour’s target', async ({
+  page,
+}) => {
+  expect(
+    gap(await spotOf(page, 'marker-a'), await spotOf(page, 'marker-b')),
+  ).toBeLessThan(22);
+  await page.getByTestId('marker-a').click();
   await expect(page.getByTestId('station-sheet')).toContainText('Station a');
 });
 

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, type ViewProps} from 'react-native';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {MAX_ZOOM, type WorldPoint} from '../../../core/map';
 import {
@@ -73,16 +73,16 @@ export function Pin({
   }));
   const zIndex = LEVELS.indexOf(level);
   return (
-    <Animated.View
-      {...view}
-      style={[
-        styles.pin,
-        view.role === 'button' ? styles.button : styles.inert,
-        dimmed && styles.dimmed,
-        {width, height, zIndex},
-        following,
-      ]}
-    />
+    <Animated.View style={[styles.pin, {width, height, zIndex}, following]}>
+      <View
+        {...view}
+        style={[
+          styles.face,
+          view.role === 'button' && styles.button,
+          dimmed && styles.dimmed,
+        ]}
+      />
+    </Animated.View>
   );
 }
 
@@ -93,14 +93,14 @@ const styles = StyleSheet.create({
     top: 0,
     ...inBrowser({willChange: 'transform'}),
   },
+  // Only what is drawn takes a click, so no empty corner covers a neighbour.
   pin: {
     position: 'absolute',
     left: 0,
     top: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...inBrowser({pointerEvents: 'none'}),
   },
   button: {pointerEvents: 'box-none'},
-  inert: {pointerEvents: 'none'},
+  face: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   dimmed: {opacity: 0.6},
 });

@@ -1,4 +1,7 @@
-const ACTIVATE = [{name: 'activate'}];
+import {Platform} from 'react-native';
+
+// VoiceOver would read this name aloud. It uses onAccessibilityTap instead.
+const ACTIVATE = Platform.select({android: [{name: 'activate'}]});
 
 /**
  * Lets screen readers and keyboards press a marker. Fingers and the mouse are

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {project} from '../mercator';
+import {SMALLEST_TILE_SIZE} from '../tileFormat';
 import {
   boxOfBounds,
   cameraAt,
@@ -78,7 +79,7 @@ it('rests within a hair of any zoom, on tiles of whole points', () => {
       const {z, size} = tileScaleAt(span);
       expect(zoomAt(span)).toBeCloseTo(thousandths / 1000);
       expect(1 / (size * 2 ** z)).toBe(span);
-      expect(size).toBeGreaterThanOrEqual(181);
+      expect(size).toBeGreaterThanOrEqual(SMALLEST_TILE_SIZE);
       expect(size).toBeLessThanOrEqual(362);
     }),
     {seed: 1, numRuns: 2000},
