@@ -10,12 +10,13 @@ export interface LabelledAction {
 
 interface LinkButtonProps extends LabelledAction {
   tone: keyof Palette;
+  disabled?: boolean;
 }
 
 /** The underlined action at the end of a banner or toast. */
-export function LinkButton({label, onPress, tone}: LinkButtonProps) {
+export function LinkButton({label, tone, ...rest}: LinkButtonProps) {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+    <Touchable aria-label={label} style={styles.button} {...rest}>
       <AppText variant="label" tone={tone} style={styles.label}>
         {label}
       </AppText>

@@ -18,7 +18,7 @@ export function showToast({action, ...content}: NoticeContent): void {
     action: action && {
       label: action.label,
       onPress() {
-        Toast.hide();
+        hideToast();
         action.onPress();
       },
     },
@@ -29,6 +29,10 @@ export function showToast({action, ...content}: NoticeContent): void {
     props,
   });
   announce(spokenForm(content));
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }
 
 const layouts = {

@@ -157,4 +157,9 @@ test('directions with no position say what is missing and offer the maps app', a
   await setOff(page);
   await expect(panel(page)).toContainText('Directions need a starting point.');
   await expect(button(page, 'Open in maps app')).toBeVisible();
+
+  await mapAtRest(page);
+  await page.mouse.click(60, 150);
+  await expect(panel(page)).toContainText('Walk to Centre');
+  await expect(button(page, 'Clear')).toBeVisible();
 });

@@ -116,6 +116,40 @@ test('a station that turns free and saves three minutes is offered once', async 
   await expect(warning(page)).toContainText('2 e-bikes were docked.');
 });
 
+test('an offer that was ignored goes once it saves no time', async ({
+  page,
+  app,
+  feed,
+}) => {
+  feed.setStations([target, paid('Corner', offset(townHall, 200))]);
+  await app.open();
+  await setOff(page);
+  await legs(page).waitFor();
+  feed.update('corner', {classic: 0});
+  await unlockPhone(app);
+  await expect(warning(page)).toContainText('Corner');
+
+  await app.moveTo(offset(library, 300, 180));
+  await expect(warning(page)).toHaveCount(0);
+});
+
+test('taking the last e-bike oneself sets off no alarm', async ({
+  page,
+  app,
+  feed,
+}) => {
+  feed.setStations([elm]);
+  await app.open({at: elm});
+  await setOff(page);
+  await button(page, 'Scan in the official app').click();
+  feed.update('elm', {ebikes: 0});
+  await unlockPhone(app);
+
+  await expect(guidance(page)).toContainText('no e-bike to rent');
+  await expect(warning(page)).toHaveCount(0);
+  expect(await app.vibrations()).toEqual([]);
+});
+
 test('straying brings a new route, and the card then uses its time', async ({
   page,
   app,
@@ -149,10 +183,13 @@ test('a rider on the classic bike whose dock fills is led to another dock', asyn
   await setOff(page, 'Bike Nearby');
   await expect(legs(page)).toHaveCount(3);
   await app.moveTo(pickup);
-  await expect(legs(page).first()).toContainText('Done');
+
   await expect(page.getByTestId('next-step')).toContainText(
     'Unlock a classic bike at Pickup Pl',
   );
+  await app.moveTo(offset(pickup, 400, 90));
+  await expect(legs(page).first()).toContainText('Done');
+  await expect(page.getByTestId('next-step')).toHaveText(/^For .*Head /);
 
   feed.update(dock.id, {docks: 0});
   await unlockPhone(app);

@@ -15,7 +15,7 @@ import {
   planTrip,
   remainderOf,
   startTrip,
-  threatTo,
+  threatsTo,
 } from '../../src/core/trip';
 import type {Exercise} from './exercise';
 
@@ -96,7 +96,7 @@ export const trip: Exercise = async ({streets, board}, check) => {
   );
 
   let progress = startTrip(plan);
-  check('sees no threat', threatTo(progress, board, true), null);
+  check('sees no threat', threatsTo(progress, board, true), []);
   const backups = await findBackups({
     ...context,
     trip: progress,

@@ -2,6 +2,8 @@ import FlatQueue from 'flatqueue';
 import {getDistance} from 'geolib';
 import type {LatLon} from './latLon';
 
+export const METRES_PER_DEGREE = 111_319.5;
+
 const ACCURACY_M = 0.1;
 const HALF_RADIAN_PER_DEGREE = Math.PI / 360;
 

@@ -7,7 +7,8 @@ export interface UserPoint extends LatLon {
   readonly accuracyM: number;
 }
 
-const JITTER_M = 35;
+/** How far a good fix wanders among tall buildings. */
+export const JITTER_M = 35;
 const MOST_ERROR_ALLOWED_FOR_M = 150;
 
 /** Whether `next` is a real move from `settled`, and not the fix wandering. */

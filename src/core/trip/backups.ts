@@ -9,9 +9,9 @@ import {
 import {RouteError, type Streets} from '../routing';
 import type {LiveStation, StationBoard} from '../stations';
 import {planFromSaddle, planTrip} from './bikeNearby';
-import {threatAtTarget, threatTo} from './changes';
-import {totalOf, type RoutePlan} from './plan';
-import {currentLeg, isRiding, remainderOf, type Trip} from './progress';
+import {blockageAt, threatAtTarget, threatsTo} from './changes';
+import {hasRide, totalOf, type RoutePlan} from './plan';
+import {currentLeg, mayHaveBike, remainderOf, type Trip} from './progress';
 
 const WORTHWHILE_SAVING_S = 180;
 
@@ -33,7 +33,7 @@ export interface Situation {
 export async function findBackups(situation: Situation): Promise<RoutePlan[]> {
   const {streets, board, trip, from, isMember, signal} = situation;
   const target = board.byId.get(trip.target.id);
-  const threat = threatTo(trip, board, isMember);
+  const [threat] = threatsTo(trip, board, isMember);
   // A target that turned paid may still be the closest paid one.
   const isTargetAChoice = threat && currentLeg(trip);
   const choices = board.withEbikes.filter(
@@ -68,7 +68,7 @@ export async function findShortcut(
   const {streets, trip, from, signal} = situation;
   const longestS = remainderOf(trip).durationS - WORTHWHILE_SAVING_S;
   const furthestM =
-    (longestS / 60) * (usesClassic(trip) ? RIDE_M_PER_MIN : WALK_M_PER_MIN);
+    (longestS / 60) * (hasRide(trip.legs) ? RIDE_M_PER_MIN : WALK_M_PER_MIN);
   const inRange = newlyFree.filter(
     station =>
       station.id !== trip.target.id &&
@@ -78,6 +78,17 @@ export async function findShortcut(
   const nearest = await streets.nearest(from, inRange, signal);
   const plan = nearest && (await planOnward(situation, nearest.place));
   return plan && totalOf(plan.legs).durationS <= longestS ? plan : null;
+}
+
+export async function isStillQuicker(
+  situation: Situation,
+  station: LiveStation,
+): Promise<boolean> {
+  const plan = await planOnward(situation, station);
+  return (
+    plan !== null &&
+    totalOf(plan.legs).durationS < remainderOf(situation.trip).durationS
+  );
 }
 
 /** The way on from here to each target that has one. */
@@ -95,14 +106,16 @@ async function planOnward(
   situation: Situation,
   target: LiveStation,
 ): Promise<RoutePlan | null> {
-  const {streets, trip, from, longWalkMin} = situation;
+  const {streets, board, trip, from, longWalkMin} = situation;
   const context = {...situation, router: streets};
   const isFar =
     target.id === trip.target.id ||
     wholeMinutes(straightWalk(from, target).durationS) > longWalkMin;
-  const mode = usesClassic(trip) && isFar ? 'bikeNearby' : 'walk';
+  const mode = hasRide(trip.legs) && isFar ? 'bikeNearby' : 'walk';
+  const leg = currentLeg(trip);
+  const foundNoBike = leg && blockageAt(leg, board) === 'pickupEmpty';
   try {
-    return isRiding(trip)
+    return mayHaveBike(trip) && !foundNoBike
       ? await planFromSaddle(context, from, target)
       : (await planTrip(context, mode, from, target)).plan;
   } catch (error) {
@@ -112,6 +125,3 @@ async function planOnward(
     throw error;
   }
 }
-
-const usesClassic = ({legs}: RoutePlan) =>
-  legs.some(({kind}) => kind === 'ride');

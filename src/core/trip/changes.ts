@@ -14,39 +14,37 @@ export type TargetNews =
   | {kind: 'turnedFree' | 'turnedPaid' | 'reopened'}
   | {kind: 'taken' | 'added'; count: number};
 
-/** What would spoil the trip if the rider kept to it. */
-export function threatTo(
+/** All that would spoil the trip if the rider kept to it, the target's first. */
+export function threatsTo(
   trip: Trip,
   board: StationBoard,
   isMember: boolean,
-): Threat | null {
-  return (
-    threatAtTarget(trip, board, isMember) ??
-    trip.legs
-      .slice(trip.legIndex)
-      .map(leg => threatAtStop(leg, trip, board))
-      .find(Boolean) ??
-    null
-  );
+): Threat[] {
+  return [
+    threatAtTarget(trip, board, isMember),
+    ...trip.legs.slice(trip.legIndex).map(leg => threatAtStop(leg, board)),
+  ].filter(threat => threat !== null);
 }
 
-export function threatAtStop(
+export function blockageAt(
   {stop, to}: Leg,
-  plan: RoutePlan,
   board: StationBoard,
 ): StopThreat | null {
   const station = board.byId.get(to.id);
   if (stop === 'pickup' && !hasClassic(station)) {
     return 'pickupEmpty';
   }
-  if (stop === 'dock' && !hasOpenDock(station)) {
-    return 'dockFull';
-  }
-  return stop === 'dock' &&
-    to.id === plan.target.id &&
-    station?.category === 'free'
-    ? 'dockTurnedFree'
-    : null;
+  return stop === 'dock' && !hasOpenDock(station) ? 'dockFull' : null;
+}
+
+function threatAtStop(leg: Leg, board: StationBoard): StopThreat | null {
+  const turnedFree =
+    leg.to.category !== 'free' &&
+    board.byId.get(leg.to.id)?.category === 'free';
+  return (
+    blockageAt(leg, board) ??
+    (leg.stop === 'dock' && turnedFree ? 'dockTurnedFree' : null)
+  );
 }
 
 export function threatAtTarget(

@@ -1,6 +1,6 @@
-import {distanceBetween, type LatLon, type UserPoint} from '../geo';
+import {distanceBetween, JITTER_M, type LatLon, type UserPoint} from '../geo';
 import type {StationBoard} from '../stations';
-import {threatAtStop} from './changes';
+import {blockageAt} from './changes';
 import {placeOnLine} from './placeOnLine';
 import type {Leg, RoutePlan} from './plan';
 import {currentLeg, type Trip} from './progress';
@@ -38,26 +38,60 @@ export function followRider(
   if (!leg || rider.accuracyM > ROUGHEST_USEFUL_FIX_M) {
     return trip;
   }
-  const isNear = (place: LatLon, metres: number) =>
-    distanceBetween(rider, place) <= metres + rider.accuracyM;
 
-  if (leg.kind === 'walk' && isNear(trip.target, ARRIVED_WITHIN_M)) {
+  if (isNear(rider, trip.target, ARRIVED_WITHIN_M) && leg.kind === 'walk') {
     return onLeg(trip, trip.legs.length);
   }
-  // Standing at an empty pickup or a full dock does not finish the leg.
-  if (isNear(leg.to, ARRIVED_WITHIN_M) && !threatAtStop(leg, trip, board)) {
-    return followRider(finishLeg(trip), rider, board);
+  if (trip.standingAt === 'stop') {
+    const hasLeft =
+      !isNear(rider, leg.to, STRAYED_BEYOND_M) ||
+      isNear(rider, trip.target, ARRIVED_WITHIN_M);
+    return hasLeft ? followRider(finishLeg(trip), rider, board) : trip;
   }
+  // Nobody gets a bike at an empty pickup, or is rid of one at a full dock.
+  if (isNear(rider, leg.to, ARRIVED_WITHIN_M) && !blockageAt(leg, board)) {
+    return followRider(
+      {...trip, shareDone: 1, strayedAt: null, standingAt: 'stop'},
+      rider,
+      board,
+    );
+  }
+  if (isNear(rider, trip.target, ARRIVED_WITHIN_M)) {
+    return {...trip, standingAt: 'target'};
+  }
+  return followLine({...trip, standingAt: null}, leg, rider, board);
+}
 
+/** Once the target has turned free, losing that is a threat like any other. */
+export function withTargetTurnedFree(trip: Trip, board: StationBoard): Trip {
+  const target = board.byId.get(trip.target.id);
+  return target?.category === 'free' && trip.target.category !== 'free'
+    ? {...trip, target}
+    : trip;
+}
+
+function followLine(
+  trip: Trip,
+  leg: Leg,
+  rider: UserPoint,
+  board: StationBoard,
+): Trip {
   const {offM, share} = placeOnLine(rider, leg.points, trip.shareDone);
   if (offM <= STRAYED_BEYOND_M + rider.accuracyM) {
-    return {...trip, shareDone: share, strayedAt: null};
+    const backM = (trip.shareDone - share) * leg.distanceM;
+    const isJitter = backM > 0 && backM < JITTER_M;
+    return {
+      ...trip,
+      shareDone: isJitter ? trip.shareDone : share,
+      strayedAt: null,
+    };
   }
+
   if (leg.stop === 'pickup' && hasRiddenOff(trip, rider)) {
     return followRider(finishLeg(trip), rider, board);
   }
   // A rider deep in a park or building is off every line: route once from there.
-  return isNear(trip.strayedAt ?? leg.from, STRAYED_BEYOND_M)
+  return isNear(rider, trip.strayedAt ?? leg.from, STRAYED_BEYOND_M)
     ? trip
     : {...trip, strayedAt: rider};
 }
@@ -71,6 +105,17 @@ function hasRiddenOff(trip: Trip, rider: UserPoint): boolean {
   return distanceBetween(rider, ride.to) < leastOnFootM - RIDDEN_OFF_M;
 }
 
+function isNear(rider: UserPoint, place: LatLon, metres: number): boolean {
+  return distanceBetween(rider, place) <= metres + rider.accuracyM;
+}
+
 function onLeg({legs, target}: RoutePlan, legIndex: number): Trip {
-  return {legs, target, legIndex, shareDone: 0, strayedAt: null};
+  return {
+    legs,
+    target,
+    legIndex,
+    shareDone: 0,
+    strayedAt: null,
+    standingAt: null,
+  };
 }

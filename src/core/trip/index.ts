@@ -1,9 +1,10 @@
 export * from './arrival';
 export * from './backups';
 export {planTrip, type NoRideReason, type PlannedTrip} from './bikeNearby';
-export {newsOf, threatTo, type TargetNews, type Threat} from './changes';
+export {newsOf, threatsTo, type TargetNews, type Threat} from './changes';
 export * from './follow';
 export {
+  hasRide,
   routeLeg,
   totalOf,
   type Leg,

@@ -1,6 +1,4 @@
-import type {LatLon} from '../geo';
-
-const METRES_PER_DEGREE = 111_320;
+import {METRES_PER_DEGREE, type LatLon} from '../geo';
 
 // Where a line doubles back, as on a bridge's ramp, the nearer pass in trip order wins.
 const COST_PER_METRE_SKIPPED = 0.1;

@@ -6,7 +6,7 @@ import {
   type Streets,
   type TravelMode,
 } from '../routing';
-import type {LiveStation, Station, StationBoard} from '../stations';
+import type {LiveStation, StationBoard} from '../stations';
 
 export type TripMode = 'walk' | 'bikeNearby';
 
@@ -15,13 +15,14 @@ export interface Leg extends Route {
   /** What the rider does at `to`. */
   stop: 'pickup' | 'dock' | 'target';
   from: LatLon;
-  to: Station;
+  /** As it was when the plan was made. */
+  to: LiveStation;
   points: LatLon[];
 }
 
 export interface RoutePlan {
   legs: Leg[];
-  /** As it was when the plan was made. */
+  /** As it was when the plan was made, or when it has turned free since. */
   target: LiveStation;
 }
 
@@ -40,7 +41,7 @@ export async function routeLeg(
   {router, signal}: Pick<PlanContext, 'router' | 'signal'>,
   from: LatLon,
   stop: Leg['stop'],
-  to: Station,
+  to: LiveStation,
 ): Promise<Leg> {
   const kind = stop === 'dock' ? 'ride' : 'walk';
   const route = await router.route(kind, from, to, signal);
@@ -53,6 +54,10 @@ export async function planWalk(
   target: LiveStation,
 ): Promise<RoutePlan> {
   return {target, legs: [await routeLeg(context, from, 'target', target)]};
+}
+
+export function hasRide(legs: readonly Leg[]): boolean {
+  return legs.some(({kind}) => kind === 'ride');
 }
 
 /** The legs' length, and their time with unlocking and docking. */

@@ -8,6 +8,11 @@ export interface Trip extends RoutePlan {
   shareDone: number;
   /** Where the rider left the line, until the leg is routed again. */
   strayedAt: LatLon | null;
+  /**
+   * Where a fix cannot tell whether the rider has the bike: at the leg's pickup
+   * or dock, or at the target with no dock seen on the way.
+   */
+  standingAt: 'stop' | 'target' | null;
 }
 
 /** Null once the rider has arrived. */
@@ -15,8 +20,9 @@ export function currentLeg(trip: Trip): Leg | null {
   return trip.legs[trip.legIndex] ?? null;
 }
 
-export function isRiding(trip: Trip): boolean {
-  return currentLeg(trip)?.kind === 'ride';
+/** True from reaching the pickup until leaving the dock. */
+export function mayHaveBike(trip: Trip): boolean {
+  return currentLeg(trip)?.kind === 'ride' || trip.standingAt === 'stop';
 }
 
 /** What is left of the trip, or of its legs up to and including `lastIndex`. */

@@ -10,7 +10,8 @@ import {
   remainderOf,
   rerouteLeg,
   startTrip,
-  threatTo,
+  threatsTo,
+  withTargetTurnedFree,
 } from '.';
 import {fakeStreets} from '../../../test/fakes/router';
 import {
@@ -98,16 +99,34 @@ describe('following', () => {
     expect(rerouteLeg(riding, trip.legs[0], {})).toBe(riding);
   });
 
-  test('an empty pickup or a full dock does not end its leg', async () => {
+  test('a leg ends on leaving its stop, unless the stop was of no use', async () => {
     const trip = await tripTo('bikeNearby');
-    expect(followRider(trip, at(160), board).legIndex).toBe(1);
-    expect(
-      followRider(trip, at(160), boardWith({pickup: {classic: 0}})).legIndex,
-    ).toBe(0);
-    expect(
-      followRider(finishLeg(trip), at(1760), boardWith({dock: {docks: 0}}))
-        .legIndex,
-    ).toBe(1);
+    const pass = counts =>
+      [at(160), at(230)].reduce(
+        (each, fix) => followRider(each, fix, counts),
+        trip,
+      );
+    expect(followRider(trip, at(140), board)).toMatchObject({
+      legIndex: 0,
+      standingAt: 'stop',
+    });
+    expect(pass(board)).toMatchObject({legIndex: 1, standingAt: null});
+    expect(pass(boardWith({pickup: {classic: 0}})).legIndex).toBe(0);
+  });
+
+  test('reaching a paid target that is its own dock is arriving', async () => {
+    const counts = boardWith({target: {classic: 1}});
+    const riding = finishLeg(await tripTo('bikeNearby', counts));
+    expect(followRider(riding, at(2000), counts)).toMatchObject({
+      legIndex: 2,
+      standingAt: null,
+    });
+  });
+
+  test('a wandering fix takes no progress back, and turning round does', async () => {
+    const trip = followRider(await tripTo('walk'), at(1010), board);
+    expect(followRider(trip, at(990), board).shareDone).toBe(trip.shareDone);
+    expect(followRider(trip, at(900), board).shareDone).toBeCloseTo(0.45);
   });
 
   test('a phone unlocked mid-ride is on the ride, though its rider took the last classic', async () => {
@@ -120,11 +139,12 @@ describe('following', () => {
     ).toBe(1);
   });
 
-  test('riding past the target is not arriving', async () => {
-    expect(
-      followRider(finishLeg(await tripTo('bikeNearby')), at(2000), board)
-        .legIndex,
-    ).toBe(1);
+  test('reaching the target with no dock seen is not yet arriving', async () => {
+    const riding = finishLeg(await tripTo('bikeNearby'));
+    expect(followRider(riding, at(2000), board)).toMatchObject({
+      legIndex: 1,
+      standingAt: 'target',
+    });
   });
 });
 
@@ -136,27 +156,34 @@ describe('threats', () => {
     [{target: {id: 'gone'}}, 'targetClosed'],
     [{pickup: {classic: 0}}, 'pickupEmpty'],
     [{dock: {docks: 0}}, 'dockFull'],
-    [{target: {ebikes: 1}}, null],
-  ])('%j is %s', async (changes, threat) => {
-    expect(threatTo(await tripTo('bikeNearby'), boardWith(changes), true)).toBe(
-      threat,
-    );
+    [{dock: {ebikes: 1}}, 'dockTurnedFree'],
+    [{target: {classic: 1}, dock: {docks: 0}}, 'targetPaid,dockFull'],
+    [{target: {ebikes: 1}}, ''],
+  ])('%j is %s', async (changes, threats) => {
+    expect(
+      threatsTo(await tripTo('bikeNearby'), boardWith(changes), true).join(),
+    ).toBe(threats);
   });
 
   test('a pickup left behind and a non-member’s lost free ride are none', async () => {
     const riding = finishLeg(await tripTo('bikeNearby'));
     expect(
-      threatTo(
+      threatsTo(
         riding,
         boardWith({pickup: {classic: 0}, target: {classic: 1}}),
         false,
       ),
-    ).toBeNull();
+    ).toEqual([]);
   });
 
-  test('a paid target that turns free must no longer be its own dock', async () => {
-    const trip = await tripTo('bikeNearby', boardWith({target: {classic: 1}}));
-    expect(threatTo(trip, board, true)).toBe('dockTurnedFree');
+  test('a paid target that turns free is no dock, and can be lost again', async () => {
+    const whenPaid = boardWith({target: {classic: 1}});
+    const trip = withTargetTurnedFree(
+      await tripTo('bikeNearby', whenPaid),
+      board,
+    );
+    expect(threatsTo(trip, board, true)).toEqual(['dockTurnedFree']);
+    expect(threatsTo(trip, whenPaid, true)).toEqual(['targetPaid']);
   });
 
   test.each([
@@ -203,6 +230,26 @@ describe('backups', () => {
       'ride toll',
     ]);
   });
+
+  test.each([
+    ['pickup', 0, 160, {target: {ebikes: 0}}, /^ride /],
+    ['pickup', 0, 160, {pickup: {classic: 0}}, /^walk /],
+    ['dock', 1, 1740, {dock: {docks: 0}}, /^ride /],
+  ])(
+    'at the %s (leg %i, %i m) with %j all match %s',
+    async (_, legIndex, metres, changes, opening) => {
+      const trip = followRider(
+        {...(await tripTo('bikeNearby')), legIndex},
+        at(metres),
+        board,
+      );
+      const plans = await backups(trip, at(metres), changes);
+      expect(plans).toEqual([
+        expect.stringMatching(opening),
+        expect.stringMatching(opening),
+      ]);
+    },
+  );
 
   test('keep the target when only the dock has failed', async () => {
     const riding = finishLeg(await tripTo('bikeNearby'));

@@ -1,7 +1,7 @@
 export const home = {
   freeCount: (count: number) => `${count} free`,
-  noneFree: 'No free e-bikes right now',
-  noneFreeWhenStale: 'None were free at the last update',
+  noneFree: (isStale: boolean): string =>
+    isStale ? 'None were free at the last update' : 'No free e-bikes right now',
   membersOnly: 'Free rides are for members',
   looking: 'Finding the nearest…',
   noFreeWalk: 'No free station can be walked to from here.',

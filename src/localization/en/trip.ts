@@ -6,7 +6,7 @@ export const trip = {
     pickupEmpty: 'Your pickup has no classic bikes left.',
     dockFull: 'Your dock has no room left.',
     dockTurnedFree:
-      'Your station just turned free. Docking there would end that.',
+      'Your dock just turned free. A classic bike there would end that.',
   },
   taken: (count: number): string =>
     count === 1 ? 'An e-bike was just taken.' : `${count} e-bikes were taken.`,
@@ -26,6 +26,8 @@ export const trip = {
     pickup: (name: string) => `classic from ${name}`,
   },
   shortcut: 'A closer station just turned free.',
+  haveYouDocked: 'Have you docked the classic bike?',
+  doNotDockHere: 'Docking it here would end this station’s free rides.',
   arrived: 'You have arrived',
   guidance: {
     checking: 'Checking the latest counts…',

@@ -2,8 +2,10 @@ import type {home as english} from '../en/home';
 
 export const home: typeof english = {
   freeCount: count => `${count} gratis`,
-  noneFree: 'No hay eléctricas gratis ahora',
-  noneFreeWhenStale: 'Ninguna era gratis en los últimos datos',
+  noneFree: isStale =>
+    isStale
+      ? 'Ninguna era gratis en los últimos datos'
+      : 'No hay eléctricas gratis ahora',
   membersOnly: 'Los viajes gratis son para miembros',
   looking: 'Buscando la más cercana…',
   noFreeWalk: 'Desde aquí no se llega a pie a ninguna estación gratis.',

@@ -5,10 +5,10 @@ export const trip: typeof english = {
     targetPaid: 'Tu estación ya no es gratis.',
     targetEmpty: 'Se llevaron la última eléctrica de tu estación.',
     targetClosed: 'Tu estación dejó de prestar bicis.',
-    pickupEmpty: 'Ya no quedan clásicas donde ibas a sacarla.',
+    pickupEmpty: 'Ya no quedan clásicas donde ibas a sacar una.',
     dockFull: 'Ya no hay lugar donde ibas a anclar.',
     dockTurnedFree:
-      'Tu estación ya es gratis. Si anclas allí, dejará de serlo.',
+      'Donde ibas a anclar ya es gratis. Con una clásica dejará de serlo.',
   },
   taken: count =>
     count === 1
@@ -29,6 +29,8 @@ export const trip: typeof english = {
     pickup: name => `clásica en ${name}`,
   },
   shortcut: 'Una estación más cercana ya es gratis.',
+  haveYouDocked: '¿Ya anclaste la bici clásica?',
+  doNotDockHere: 'Si la anclas aquí, esta estación dejará de ser gratis.',
   arrived: 'Llegaste',
   guidance: {
     checking: 'Comprobando las últimas cifras…',

@@ -5,10 +5,10 @@ import {FreshnessBanner} from '../../component/FreshnessBanner';
 import {GlyphButton} from '../../component/GlyphButton';
 import {useText} from '../../component/LanguageProvider';
 import {layout} from '../../component/layout';
+import {LocationBanner} from '../../component/LocationBanner';
 import {MapOverlay} from '../../component/MapOverlay';
 import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {useManualRefresh} from '../../hooks/useManualRefresh';
-import {LocationBanner} from './LocationBanner';
 
 interface MapTopBarProps {
   isSheetOpen: boolean;

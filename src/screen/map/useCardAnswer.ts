@@ -9,8 +9,8 @@ import {useSetting} from '../../redux';
 export interface CardAnswer {
   /** Where "Go" leads. */
   lead: LiveStation | null;
-  nearestFree: LiveStation | null;
-  closestEbike: LiveStation | null;
+  /** It may be found a moment after the lead. */
+  closestEbike: LiveStation | null | undefined;
 }
 
 /** What the card points at, or undefined while that is not yet known. */
@@ -29,14 +29,8 @@ export function useCardAnswer(mapCentre: LatLon): CardAnswer | undefined {
             stations => nearestFirst(centre, stations).next().value ?? null,
           )
         : [freeOnFoot, ebikeOnFoot];
-    if (nearestFree === undefined || closestEbike === undefined) {
-      return undefined;
-    }
     // A free station is no cheaper for a non-member.
-    return {
-      lead: (isMember && nearestFree) || closestEbike,
-      nearestFree,
-      closestEbike,
-    };
+    const lead = isMember && nearestFree !== null ? nearestFree : closestEbike;
+    return lead === undefined ? undefined : {lead, closestEbike};
   }, [board, centre, freeOnFoot, ebikeOnFoot, isMember]);
 }

@@ -42,9 +42,7 @@ export function NoRows({isLooking, isSearch}: NoRowsProps) {
     return <EmptyState glyph="bolt" title={text.home.noEbikes} />;
   }
   return (
-    <EmptyState
-      glyph="bolt"
-      title={stale ? text.home.noneFreeWhenStale : text.home.noneFree}>
+    <EmptyState glyph="bolt" title={text.home.noneFree(stale)}>
       <Button label={text.nearby.showAll} onPress={() => setFilter('all')} />
     </EmptyState>
   );

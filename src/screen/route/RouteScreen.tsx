@@ -1,5 +1,5 @@
 import {useRoute, type RouteProp} from '@react-navigation/native';
-import {useEffect, useMemo, useRef} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {
   useSafeAreaFrame,
@@ -39,6 +39,8 @@ export function RouteScreen() {
   const {planned, failure, retry} = usePlannedTrip(target, mode);
   const {trip, controls} = useTrip(planned?.plan);
 
+  const [hasScanned, setHasScanned] = useState(false);
+
   const isUnderWay = trip !== null && currentLeg(trip) !== null;
   useEffect(
     () => (isUnderWay ? display.keepAwake() : undefined),
@@ -76,11 +78,12 @@ export function RouteScreen() {
         insets={insets}
         height={height}
       />
-      {trip && board && (
+      {/* After a scan, the e-bike that goes missing is the rider's own. */}
+      {trip && board && !hasScanned && (
         <TripOverlay
           trip={trip}
           board={board}
-          onSwitch={controls.switchTo}
+          controls={controls}
           onShowSteps={() => panel.current?.expand()}
           onLayout={onOverlayLayout}
         />
@@ -95,15 +98,17 @@ export function RouteScreen() {
             <NoRoute target={target} failure={failure} onRetry={retry} />
           )}
           {trip && !isUnderWay && (
-            <Arrival key={trip.target.id} target={trip.target} />
+            <Arrival
+              key={trip.target.id}
+              target={trip.target}
+              onScan={() => setHasScanned(true)}
+            />
           )}
           {isUnderWay && (
             <TripSummary
               trip={trip}
               noRide={
-                trip.target === planned?.plan.target
-                  ? planned.noRide
-                  : undefined
+                trip.target.id === target.id ? planned?.noRide : undefined
               }
               onFinishLeg={controls.finishLeg}
             />

@@ -63,7 +63,7 @@ export function TripMap({target, trip, insets, height}: TripMapProps) {
 
   useEffect(() => {
     camera.current = 'overview';
-  }, [target]);
+  }, [target.id]);
   useEffect(() => {
     if (legs && camera.current === 'overview') {
       map.current?.frame([target, ...legs.flatMap(({points}) => points)]);
@@ -83,6 +83,7 @@ export function TripMap({target, trip, insets, height}: TripMapProps) {
         rider={point}
         lines={legs}
         stops={stops}
+        onPress={point ? undefined : setManualPoint}
         onLongPress={setManualPoint}
         onGrab={() => {
           camera.current = 'byHand';

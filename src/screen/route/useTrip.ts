@@ -8,6 +8,7 @@ import {
   rerouteLeg,
   routeLeg,
   startTrip,
+  withTargetTurnedFree,
   type RoutePlan,
   type Trip,
 } from '../../core/trip';
@@ -39,6 +40,12 @@ export function useTrip(plan: RoutePlan | undefined) {
       setTrip(current => current && followRider(current, point, board));
     }
   }, [leg, point, board]);
+
+  useEffect(() => {
+    if (board) {
+      setTrip(current => current && withTargetTurnedFree(current, board));
+    }
+  }, [board]);
 
   const strayedAt = trip?.strayedAt;
   useCancellableEffect([leg, strayedAt], async signal => {

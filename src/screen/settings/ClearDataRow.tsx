@@ -7,7 +7,7 @@ import {useText} from '../../component/LanguageProvider';
 import {layout} from '../../component/layout';
 import {useWhereabouts} from '../../component/LocationProvider';
 import {Touchable} from '../../component/Touchable';
-import {showToast} from '../../configs/toast';
+import {hideToast, showToast} from '../../configs/toast';
 import {useClearFeedCache} from '../../hooks/feed';
 import {useServices} from '../../hooks/useServices';
 import {regionUnits} from '../../localization';
@@ -23,6 +23,8 @@ export function ClearDataRow() {
 
   function clear() {
     setIsAsking(false);
+    // An "Undo" still on show would bring a station back.
+    hideToast();
     setManualPoint(null);
     dispatch(riderDataCleared({units: regionUnits(locale)}));
     clearFeedCache().catch(() =>

@@ -21,10 +21,12 @@ export function Suggestions({board, answer, onSelect}: SuggestionsProps) {
   const {origin} = useWhereabouts();
   const {stale} = useFeedHealth();
   const [isMember] = useSetting('isMember');
-  const {lead, nearestFree, closestEbike} = answer;
+  const {lead, closestEbike} = answer;
 
   const savedAndFree = useSavedStations().flatMap(({saved, station}) =>
-    station?.category === 'free' ? [{...station, label: saved.label}] : [],
+    station?.category === 'free' && saved.label !== lead?.name
+      ? [{...station, label: saved.label}]
+      : [],
   );
   const [savedOffer] = origin
     ? nearestFirst(origin, savedAndFree)
@@ -41,7 +43,7 @@ export function Suggestions({board, answer, onSelect}: SuggestionsProps) {
   const isFallback = lead.category === 'paid';
   return (
     <>
-      {isMember && !nearestFree && board.free.length > 0 && (
+      {isMember && isFallback && board.free.length > 0 && (
         <AppText>{text.noFreeWalk}</AppText>
       )}
       <LeadStation

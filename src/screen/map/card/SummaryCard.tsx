@@ -78,7 +78,7 @@ function CardContent({answer, onSelect}: CardContentProps) {
           </AppText>
         ) : (
           <AppText variant="heading" role="heading">
-            {stale ? text.home.noneFreeWhenStale : text.home.noneFree}
+            {text.home.noneFree(stale)}
           </AppText>
         )}
         <FeedAge />

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../component/AppText';
 import {Card} from '../../../component/Card';
 import {useText} from '../../../component/LanguageProvider';
+import {layout} from '../../../component/layout';
 import {space} from '../../../constant';
 import type {LiveStation} from '../../../core/stations';
 import {useFontScale} from '../../../hooks/useFontScale';
@@ -37,7 +38,7 @@ export function Counts({station}: CountsProps) {
           <AppText variant="title" tone={isFree ? 'freeInk' : 'text'}>
             {count}
           </AppText>
-          <AppText variant="caption" tone="muted">
+          <AppText variant="caption" tone="muted" style={layout.centredText}>
             {words.noun(count)}
           </AppText>
         </Card>

@@ -76,7 +76,9 @@ export function StationDetails({station, onLeave}: StationDetailsProps) {
         station={station}
         secondsAway={walk && secondsOnFoot(reach, walk)}
       />
-      <AssistTip isFree={station.category === 'free'} />
+      {station.category !== 'none' && (
+        <AssistTip isFree={station.category === 'free'} />
+      )}
       {!isShort && actions}
     </>
   );

@@ -21,19 +21,21 @@ const TURN_IS_NEAR_M = 40;
 
 /** Which way to set off, and from then on the turn that comes next. */
 export function NextStep({
-  trip: {legs, legIndex, shareDone},
+  trip: {legs, legIndex, shareDone, standingAt},
   onPress,
 }: NextStepProps) {
   const text = useText();
   const distanceText = useDistanceText();
-  const leg = legs[legIndex];
-  const {index, leftM} = currentStep(leg, shareDone);
-  const isSettingOff = index === 0 && leg.distanceM * shareDone < SETTING_OFF_M;
-  const step = leg.steps.at(isSettingOff ? 0 : index + 1);
   const atStop = ({stop, to}: Leg) => text.route.stop[stop](to.name);
+  // At a pickup or dock: what to do there, over the way on from it.
+  const chore = standingAt === 'stop' && atStop(legs[legIndex]);
+  const [leg, share] = chore
+    ? [legs[legIndex + 1], 0]
+    : [legs[legIndex], shareDone];
+  const {index, leftM} = currentStep(leg, share);
+  const isSettingOff = index === 0 && leg.distanceM * share < SETTING_OFF_M;
+  const step = leg.steps.at(isSettingOff ? 0 : index + 1);
   const instruction = step ? text.describeStep(step) : atStop(leg);
-  // A leg ends as its stop comes near, with the unlocking or docking still to do.
-  const chore = isSettingOff && legIndex > 0 && atStop(legs[legIndex - 1]);
   const howFar = (metres: number) =>
     text.route[isSettingOff ? 'forDistance' : 'inDistance'](
       distanceText(metres),

@@ -7,7 +7,7 @@ import {Waiting} from '../../../component/Waiting';
 import {space} from '../../../constant';
 import type {StationBoard} from '../../../core/stations';
 import {
-  isRiding,
+  mayHaveBike,
   type RoutePlan,
   type Situation,
   type Trip,
@@ -28,7 +28,7 @@ export function Offers({trip, board, find, onSwitch}: OffersProps) {
   const text = useText();
   const situation = useSituation(trip, board);
   const {origin} = useWhereabouts();
-  const riding = isRiding(trip);
+  const riding = mayHaveBike(trip);
   const [found, setFound] = useState<{riding: boolean; plans: RoutePlan[]}>();
 
   useCancellableEffect([board, origin, riding], async signal => {

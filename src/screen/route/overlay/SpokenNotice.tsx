@@ -7,8 +7,8 @@ import {
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 
 interface SpokenNoticeProps extends NoticeContent {
-  onDismiss: () => void;
-  children: ReactNode;
+  onDismiss?: () => void;
+  children?: ReactNode;
 }
 
 export function SpokenNotice(props: SpokenNoticeProps) {

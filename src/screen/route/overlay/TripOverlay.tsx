@@ -1,16 +1,18 @@
 import {ScrollView, StyleSheet, type LayoutChangeEvent} from 'react-native';
 import {FreshnessBanner} from '../../../component/FreshnessBanner';
+import {LocationBanner} from '../../../component/LocationBanner';
 import {MapOverlay} from '../../../component/MapOverlay';
 import {space} from '../../../constant';
 import type {StationBoard} from '../../../core/stations';
-import {currentLeg, type RoutePlan, type Trip} from '../../../core/trip';
+import {currentLeg, type Trip} from '../../../core/trip';
+import type {TripControls} from '../useTrip';
 import {NextStep} from './NextStep';
 import {TripWarning} from './TripWarning';
 
 interface TripOverlayProps {
   trip: Trip;
   board: StationBoard;
-  onSwitch: (plan: RoutePlan) => void;
+  controls: TripControls;
   onShowSteps: () => void;
   onLayout: (event: LayoutChangeEvent) => void;
 }
@@ -18,7 +20,7 @@ interface TripOverlayProps {
 export function TripOverlay({
   trip,
   board,
-  onSwitch,
+  controls,
   onShowSteps,
   onLayout,
 }: TripOverlayProps) {
@@ -28,9 +30,11 @@ export function TripOverlay({
         alwaysBounceVertical={false}
         style={styles.scroller}
         contentContainerStyle={styles.notices}>
-        <TripWarning trip={trip} board={board} onSwitch={onSwitch} />
-        {currentLeg(trip) && <NextStep trip={trip} onPress={onShowSteps} />}
+        <TripWarning trip={trip} board={board} controls={controls}>
+          {currentLeg(trip) && <NextStep trip={trip} onPress={onShowSteps} />}
+        </TripWarning>
         <FreshnessBanner />
+        <LocationBanner />
       </ScrollView>
     </MapOverlay>
   );

@@ -1,98 +1,129 @@
-import {useEffect, useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useText} from '../../../component/LanguageProvider';
 import type {LiveStation, StationBoard} from '../../../core/stations';
 import {
   findBackups,
   newsOf,
   planEach,
-  threatTo,
   type RoutePlan,
   type TargetNews,
-  type Threat,
   type Trip,
 } from '../../../core/trip';
-import {useServices} from '../../../hooks/useServices';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 import type {Catalogue} from '../../../localization';
-import {useSetting} from '../../../redux';
+import type {TripControls} from '../useTrip';
 import {Offers} from './Offers';
 import {SpokenNotice} from './SpokenNotice';
 import {useShortcut} from './useShortcut';
+import {useThreat} from './useThreat';
 
 interface TripWarningProps {
   trip: Trip;
   board: StationBoard;
-  onSwitch: (plan: RoutePlan) => void;
+  controls: TripControls;
+  /** Shown under a notice where there is room, and else only without one. */
+  children: ReactNode;
 }
 
 /** One notice at a time: a threat, else a shortcut, else news of the target. */
-export function TripWarning({trip, board, onSwitch}: TripWarningProps) {
+export function TripWarning({
+  trip,
+  board,
+  controls,
+  children,
+}: TripWarningProps) {
   const text = useText();
-  const {haptics} = useServices();
-  const [isMember] = useSetting('isMember');
+  const isShort = useIsShortScreen();
   const target = board.byId.get(trip.target.id);
   const [seen, setSeen] = useState(trip.target);
-  const [accepted, setAccepted] = useState<Threat | null>(null);
   const [wantsBackup, setWantsBackup] = useState(false);
+  const {threat, dismissThreat} = useThreat(trip, board);
   const {station: closer, decline} = useShortcut(trip, board);
-
-  const threat = threatTo(trip, board, isMember);
-  useEffect(() => {
-    setAccepted(null);
-    if (threat) {
-      haptics.warn();
-    }
-  }, [threat, haptics]);
 
   function takeNote() {
     setSeen(target ?? seen);
-    setAccepted(threat);
+    dismissThreat();
     setWantsBackup(false);
   }
   function switchTo(plan: RoutePlan) {
     setSeen(plan.target);
     setWantsBackup(false);
     decline();
-    onSwitch(plan);
+    controls.switchTo(plan);
   }
 
   const offers = {trip, board, onSwitch: switchTo};
-  if (threat && threat !== accepted) {
-    return (
-      <SpokenNotice
-        edge="alertEdge"
-        title={text.trip.threat[threat]}
-        onDismiss={takeNote}>
-        <Offers find={findBackups} key={threat} {...offers} />
-      </SpokenNotice>
-    );
-  }
-  if (closer) {
-    return (
-      <SpokenNotice edge="free" title={text.trip.shortcut} onDismiss={decline}>
-        <Offers
-          key={closer.id}
-          find={situation => planEach(situation, [closer])}
-          {...offers}
+  // The last bike or dock may have gone to this very rider.
+  const done = trip.standingAt
+    ? {
+        label: text.route.finishLeg[trip.legs[trip.legIndex].stop],
+        onPress: controls.finishLeg,
+      }
+    : undefined;
+
+  function pickNotice() {
+    if (threat) {
+      return (
+        <SpokenNotice
+          edge="alertEdge"
+          title={text.trip.threat[threat]}
+          action={done}
+          onDismiss={takeNote}>
+          <Offers key={threat} find={findBackups} {...offers} />
+        </SpokenNotice>
+      );
+    }
+    if (trip.standingAt === 'target') {
+      return (
+        <SpokenNotice
+          edge="accent"
+          title={text.trip.haveYouDocked}
+          detail={
+            target?.category === 'free' ? text.trip.doNotDockHere : undefined
+          }
+          action={done}
         />
-      </SpokenNotice>
+      );
+    }
+    if (closer) {
+      return (
+        <SpokenNotice
+          edge="free"
+          title={text.trip.shortcut}
+          onDismiss={decline}>
+          <Offers
+            key={closer.id}
+            find={situation => planEach(situation, [closer])}
+            {...offers}
+          />
+        </SpokenNotice>
+      );
+    }
+
+    const news = target && newsOf(seen, target);
+    const seeBackup = {
+      label: text.trip.seeBackup,
+      onPress: () => setWantsBackup(true),
+    };
+    return (
+      news && (
+        <SpokenNotice
+          edge="accent"
+          {...wordNews(news, target, text)}
+          action={news.kind === 'taken' && !wantsBackup ? seeBackup : undefined}
+          onDismiss={takeNote}>
+          {wantsBackup && <Offers find={findBackups} {...offers} />}
+        </SpokenNotice>
+      )
     );
   }
 
-  const news = target && newsOf(seen, target);
-  const seeBackup = {
-    label: text.trip.seeBackup,
-    onPress: () => setWantsBackup(true),
-  };
+  const notice = pickNotice();
   return (
-    news && (
-      <SpokenNotice
-        edge="accent"
-        {...wordNews(news, target, text)}
-        action={news.kind === 'taken' && !wantsBackup ? seeBackup : undefined}
-        onDismiss={takeNote}>
-        {wantsBackup && <Offers find={findBackups} {...offers} />}
-      </SpokenNotice>
-    )
+    <>
+      {notice}
+      {!(notice && isShort) && children}
+    </>
   );
 }
 

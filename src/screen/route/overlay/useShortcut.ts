@@ -1,6 +1,12 @@
 import {useRef, useState} from 'react';
+import {useWhereabouts} from '../../../component/LocationProvider';
 import type {StationBoard} from '../../../core/stations';
-import {currentLeg, findShortcut, type Trip} from '../../../core/trip';
+import {
+  currentLeg,
+  findShortcut,
+  isStillQuicker,
+  type Trip,
+} from '../../../core/trip';
 import {useCancellableEffect} from '../../../hooks/useCancellableEffect';
 import {useSituation} from './useSituation';
 
@@ -33,6 +39,16 @@ export function useShortcut(trip: Trip, board: StationBoard) {
   });
 
   const station = offerId === null ? undefined : board.byId.get(offerId);
+  const {origin} = useWhereabouts();
+  useCancellableEffect([origin, station], async signal => {
+    if (
+      situation &&
+      station &&
+      !(await isStillQuicker({...situation, signal}, station).catch(() => true))
+    ) {
+      setOfferId(id => (id === station.id ? null : id));
+    }
+  });
   if (offerId !== null && (station?.category !== 'free' || !currentLeg(trip))) {
     setOfferId(null);
   }

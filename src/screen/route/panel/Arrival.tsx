@@ -19,9 +19,10 @@ import {PanelHeading} from './PanelHeading';
 
 interface ArrivalProps {
   target: Station;
+  onScan: () => void;
 }
 
-export function Arrival({target}: ArrivalProps) {
+export function Arrival({target, onScan}: ArrivalProps) {
   const text = useText();
   const {links} = useServices();
   const reportFailure = useLinkFailureToast();
@@ -57,7 +58,7 @@ export function Arrival({target}: ArrivalProps) {
         <Button
           glyph="scan"
           label={text.trip.openScanner}
-          onPress={() => links.open(scanner).catch(reportFailure)}
+          onPress={() => links.open(scanner).then(onScan, reportFailure)}
         />
       )}
     </>

@@ -3,17 +3,22 @@ import {Facts} from '../../../component/Facts';
 import {FeedAge} from '../../../component/FeedAge';
 import {useText} from '../../../component/LanguageProvider';
 import {layout} from '../../../component/layout';
-import {LinkButton} from '../../../component/LinkButton';
 import {Note} from '../../../component/Note';
 import {OutlookNote} from '../../../component/OutlookNote';
 import type {Stretch} from '../../../core/geo';
-import {remainderOf, type NoRideReason, type Trip} from '../../../core/trip';
+import {
+  hasRide,
+  remainderOf,
+  type NoRideReason,
+  type Trip,
+} from '../../../core/trip';
 import {useBoard} from '../../../hooks/feed';
 import {useDistanceText} from '../../../hooks/useDistanceText';
 import {useNow} from '../../../hooks/useNow';
 import {useServices} from '../../../hooks/useServices';
 import {formatClock, formatDuration} from '../../../localization';
 import {useSetting} from '../../../redux';
+import {FinishLegButton} from './FinishLegButton';
 import {LegRow} from './LegRow';
 import {PanelHeading} from './PanelHeading';
 
@@ -30,9 +35,7 @@ export function TripSummary({trip, noRide, onFinishLeg}: TripSummaryProps) {
   const [isMember] = useSetting('isMember');
   const target = useBoard()?.byId.get(trip.target.id);
   const remainder = remainderOf(trip);
-  const hasRideAhead = trip.legs
-    .slice(trip.legIndex)
-    .some(({kind}) => kind === 'ride');
+  const hasRideAhead = hasRide(trip.legs.slice(trip.legIndex));
 
   return (
     <>
@@ -50,9 +53,9 @@ export function TripSummary({trip, noRide, onFinishLeg}: TripSummaryProps) {
 
       <View style={layout.wrappingRow}>
         <FeedAge />
-        <LinkButton
-          label={text.finishLeg[trip.legs[trip.legIndex].stop]}
-          tone="text"
+        <FinishLegButton
+          key={trip.legIndex}
+          stop={trip.legs[trip.legIndex].stop}
           onPress={onFinishLeg}
         />
       </View>

@@ -1,8 +1,8 @@
-import {Banner} from '../../component/Banner';
-import {useText} from '../../component/LanguageProvider';
-import {useWhereabouts} from '../../component/LocationProvider';
-import {useLinkFailureToast} from '../../hooks/useLinkFailureToast';
-import {useServices} from '../../hooks/useServices';
+import {Banner} from './Banner';
+import {useText} from './LanguageProvider';
+import {useWhereabouts} from './LocationProvider';
+import {useLinkFailureToast} from '../hooks/useLinkFailureToast';
+import {useServices} from '../hooks/useServices';
 
 export function LocationBanner() {
   const text = useText().location;
