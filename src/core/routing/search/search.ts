@@ -11,8 +11,8 @@ import type {Pace} from './pace';
 import {costOf, directPassage, rampsOf} from './passage';
 import {networkOf, type Anchor} from './snap';
 
-/** A bucket spans about 10 m of estimated cost. */
-const BUCKET_BITS = 10;
+/** A bucket spans about 5 m of estimated cost. */
+const BUCKET_BITS = 9;
 /** The aim is the goal rounded to whole metres, so may be this much farther. */
 const AIM_ERROR = COST_PER_M;
 const NODES_PER_BURST = 1500;

@@ -9,7 +9,7 @@ const UNNAMED_SURCHARGE = 0.05;
 /** An edge this short is part of a corner, whatever its name. */
 const CORNER_M = 15;
 /** The way still to go will have steps too. Expecting some saves much work. */
-const LIKELY_EFFORT = 1.05;
+const LIKELY_EFFORT = 1.08;
 
 /** A way from a node to the goal. */
 export interface Trail {
