@@ -1,13 +1,8 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View, type ViewProps} from 'react-native';
+import {StyleSheet, View, type ViewProps, type ViewStyle} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import {MAX_ZOOM, type WorldPoint} from '../../../core/map';
-import {
-  PLAIN_TARGET,
-  spanAt,
-  toScreen,
-  type Target,
-} from '../../../core/map/view';
+import type {WorldPoint} from '../../../core/map';
+import {PLAIN_TARGET, toScreen, type Target} from '../../../core/map/view';
 import type {Rig} from '../camera/rig';
 import {inBrowser, shiftBy} from '../pixels';
 
@@ -35,19 +30,23 @@ const LEVELS = [
   'featured',
 ] as const;
 
-/** Carries every pin through a pan. It is never scaled, so neither are they. */
+/**
+ * Lies over the city, and each pin stands a fixed share of the way across it.
+ * A zoom resizes it, which moves every pin with no animation of its own.
+ */
 export function Pinboard({
-  rig: {camera, origin, city},
+  rig: {camera, span, origin, city},
   children,
 }: PinboardProps) {
   const following = useAnimatedStyle(() => ({
     transform: shiftBy(toScreen(camera.get(), origin)),
   }));
-  // TalkBack cannot reach a view outside its parent. An empty one costs nothing.
-  const width = Math.ceil((city.right - origin.x) / spanAt(MAX_ZOOM));
-  const height = Math.ceil((city.bottom - origin.y) / spanAt(MAX_ZOOM));
+  const stretching = useAnimatedStyle(() => ({
+    width: (city.right - origin.x) / span.get(),
+    height: (city.bottom - origin.y) / span.get(),
+  }));
   return (
-    <Animated.View style={[styles.board, {width, height}, following]}>
+    <Animated.View style={[styles.board, stretching, following]}>
       {children}
     </Animated.View>
   );
@@ -55,7 +54,7 @@ export function Pinboard({
 
 /** Holds its child over a point of the world. */
 export function Pin({
-  rig: {span, origin},
+  rig: {origin, city},
   x,
   y,
   level,
@@ -63,26 +62,25 @@ export function Pin({
   dimmed,
   ...view
 }: PinProps) {
-  const east = x - origin.x;
-  const south = y - origin.y;
-  const following = useAnimatedStyle(() => ({
-    transform: shiftBy({
-      x: east / span.get() - width / 2,
-      y: south / span.get() - height / 2 - lift,
-    }),
-  }));
-  const zIndex = LEVELS.indexOf(level);
+  const place: ViewStyle = {
+    left: `${(100 * (x - origin.x)) / (city.right - origin.x)}%`,
+    top: `${(100 * (y - origin.y)) / (city.bottom - origin.y)}%`,
+    marginLeft: -width / 2,
+    marginTop: -height / 2 - lift,
+    width,
+    height,
+    zIndex: LEVELS.indexOf(level),
+  };
   return (
-    <Animated.View style={[styles.pin, {width, height, zIndex}, following]}>
-      <View
-        {...view}
-        style={[
-          styles.face,
-          view.role === 'button' && styles.button,
-          dimmed && styles.dimmed,
-        ]}
-      />
-    </Animated.View>
+    <View
+      {...view}
+      style={[
+        styles.pin,
+        view.role === 'button' && styles.button,
+        dimmed && styles.dimmed,
+        place,
+      ]}
+    />
   );
 }
 
@@ -96,11 +94,10 @@ const styles = StyleSheet.create({
   // Only what is drawn takes a click, so no empty corner covers a neighbour.
   pin: {
     position: 'absolute',
-    left: 0,
-    top: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
     ...inBrowser({pointerEvents: 'none'}),
   },
   button: {pointerEvents: 'box-none'},
-  face: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   dimmed: {opacity: 0.6},
 });
