@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useDeferredValue, type ReactNode} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -32,7 +32,7 @@ export function AppRoot({services}: AppRootProps) {
           <RiderProviders>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <StorageGate>
-                <RootStack />
+                <Screens />
               </StorageGate>
               <ToastHost />
             </SafeAreaProvider>
@@ -41,6 +41,11 @@ export function AppRoot({services}: AppRootProps) {
       </GestureHandlerRootView>
     </ServicesContext>
   );
+}
+
+/** Drawn in slices, between which the feed and the fix get on with loading. */
+function Screens() {
+  return useDeferredValue(true, false) && <RootStack />;
 }
 
 function RiderProviders({children}: {children: ReactNode}) {

@@ -80,6 +80,22 @@ it('keeps a move that was asked for before layout', async () => {
   ]);
 });
 
+it('does not fly to where it already is', async () => {
+  const ref = createRef();
+  render(map({ref}));
+  await layOut();
+  act(() => ref.current.frame([centre]));
+  expect(screen.getByTestId('map')).not.toBeBusy();
+});
+
+it('numbers its stops only when there are several', async () => {
+  render(map({stops: [centre]}));
+  await layOut();
+  expect(screen.getByTestId('stop-1')).not.toHaveTextContent('1');
+  screen.rerender(map({stops: [centre, park]}));
+  expect(screen.getByTestId('stop-1')).toHaveTextContent('1');
+});
+
 it('redraws only the marker that a poll changed, and no tile', async () => {
   render(map());
   await layOut();

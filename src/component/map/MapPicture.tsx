@@ -62,7 +62,14 @@ export function MapPicture({map, rig, viewport, stage, ask}: MapPictureProps) {
             onOpenCluster={openCluster}
           />
           {stops?.map(({lat, lon}, i) => (
-            <StopPin key={i} rig={rig} lat={lat} lon={lon} number={i + 1} />
+            <StopPin
+              key={i}
+              rig={rig}
+              lat={lat}
+              lon={lon}
+              number={i + 1}
+              isAlone={stops.length === 1}
+            />
           ))}
           {rider && <RiderPin rig={rig} {...rider} />}
         </Pinboard>

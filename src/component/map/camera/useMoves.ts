@@ -83,7 +83,9 @@ export function useMoves(
       const from =
         last.seen === seen ? last.to : (rig.goal.get() ?? rig.camera.get());
       const to = waiting.current.splice(0).reduce(follow, from);
-      if (to !== from && !rig.isDragged.get() && !rig.isPinched.get()) {
+      const isThere =
+        to.x === from.x && to.y === from.y && to.span === from.span;
+      if (!isThere && !rig.isDragged.get() && !rig.isPinched.get()) {
         expectFlight(seen ?? from, to);
         lastOrder.current = {to, seen: latest.current?.camera};
         fly(rig, to, FLIGHT);

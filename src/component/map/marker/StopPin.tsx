@@ -11,6 +11,8 @@ import {Pin} from './Pin';
 interface StopPinProps extends LatLon {
   rig: Rig;
   number: number;
+  /** A lone stop is a plain dot, as its number would read as a count of bikes. */
+  isAlone: boolean;
 }
 
 const SIZE = 26;
@@ -21,6 +23,7 @@ export const StopPin = memo(function StopPinView({
   lat,
   lon,
   number,
+  isAlone,
 }: StopPinProps) {
   const text = useText();
   const palette = usePalette();
@@ -44,13 +47,15 @@ export const StopPin = memo(function StopPinView({
           strokeWidth={2}
         />
       </Svg>
-      <Count
-        value={number}
-        color={palette.background}
-        fontSize={13}
-        width={SIZE}
-        height={SIZE}
-      />
+      {!isAlone && (
+        <Count
+          value={number}
+          color={palette.background}
+          fontSize={13}
+          width={SIZE}
+          height={SIZE}
+        />
+      )}
     </Pin>
   );
 });

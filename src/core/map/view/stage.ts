@@ -129,10 +129,14 @@ export function createStage(
     const tiles = hasChanged ? kept : before;
     const missing = missingTiles(scene, heading, tiles);
     readOnly(missing);
+    const isDrawn = missing.every(
+      ({id}) => reads.get(tileName(id)) === 'damaged',
+    );
     if (hasChanged) {
-      publish({...state, tiles});
+      const complete = missing.length === 0 && scene.motion === 'resting';
+      publish({...state, tiles, complete});
       schedule();
-    } else if (missing.every(({id}) => reads.get(tileName(id)) === 'damaged')) {
+    } else if (isDrawn) {
       publish({
         ...state,
         overlay: overlayFor(scene, state.overlay),
@@ -148,6 +152,10 @@ export function createStage(
       scene = next;
       if (next) {
         const rest = next.motion === 'resting' ? next : null;
+        if (rest) {
+          // They are read while the markers are drawn.
+          readOnly(missingTiles(rest, heading, state.tiles));
+        }
         publish({
           ...state,
           overlay: rest ?? state.overlay ?? next,
