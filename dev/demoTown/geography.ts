@@ -1,10 +1,9 @@
 import type {City} from '../../src/core/city';
-import type {LatLon} from '../../src/core/geo';
+import {METRES_PER_DEGREE, type LatLon} from '../../src/core/geo';
 import {blob, type Point} from './plane';
 
 // In the open Atlantic, where no real town is.
 const CENTRE = {lat: 36, lon: -45};
-const METRES_PER_DEGREE = 111_320;
 
 export function toLatLon([x, y]: Point): LatLon {
   const narrowing = Math.cos((CENTRE.lat * Math.PI) / 180);

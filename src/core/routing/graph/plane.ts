@@ -1,6 +1,4 @@
-import type {Bounds, LatLon} from '../../geo';
-
-const M_PER_DEGREE = 111_319.5;
+import {METRES_PER_DEGREE, type Bounds, type LatLon} from '../../geo';
 
 /** Metres east and north of the city's south-west corner. */
 export interface Point {
@@ -16,19 +14,20 @@ export class Plane {
   constructor(bounds: Bounds) {
     const middle = (bounds.south + bounds.north) / 2;
     this.bounds = bounds;
-    this.mPerDegreeEast = M_PER_DEGREE * Math.cos((middle * Math.PI) / 180);
+    this.mPerDegreeEast =
+      METRES_PER_DEGREE * Math.cos((middle * Math.PI) / 180);
   }
 
   toPoint({lat, lon}: LatLon): Point {
     return {
       x: (lon - this.bounds.west) * this.mPerDegreeEast,
-      y: (lat - this.bounds.south) * M_PER_DEGREE,
+      y: (lat - this.bounds.south) * METRES_PER_DEGREE,
     };
   }
 
   toLatLon({x, y}: Point): LatLon {
     return {
-      lat: this.bounds.south + y / M_PER_DEGREE,
+      lat: this.bounds.south + y / METRES_PER_DEGREE,
       lon: this.bounds.west + x / this.mPerDegreeEast,
     };
   }

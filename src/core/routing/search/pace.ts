@@ -1,4 +1,5 @@
-const SLICE_MS = 8;
+/** Most of a frame, since a phone's timer then waits for the next one. */
+const SLICE_MS = 14;
 
 /** Await it between bits of work. It rejects once the work is cancelled. */
 export type Pace = () => Promise<void>;
