@@ -5,7 +5,7 @@ const UNTRANSPILED = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@gorhom',
+
   '@sayem314',
   '@reduxjs',
   '@tanstack',

@@ -38,8 +38,3 @@ body,
   overflow-wrap: anywhere;
   user-select: text;
 }
-
-/* A phone never scrolls a clipped view. A browser does, to show what has focus. */
-[style*='overflow: hidden'] {
-  overflow: clip !important;
-}

@@ -1,5 +1,6 @@
 import {Text, type TextProps} from 'react-native';
 import {MAX_FONT_SCALE, typeScale, type Palette} from '../constant';
+import {inkStyle} from './colorStyles';
 import {usePalette} from './ThemeProvider';
 
 export interface AppTextProps extends TextProps {
@@ -17,7 +18,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[typeScale[variant], {color: palette[tone]}, style]}
+      style={[typeScale[variant], inkStyle(palette[tone]), style]}
       {...rest}
     />
   );

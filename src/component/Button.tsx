@@ -1,6 +1,7 @@
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {radius, size, space} from '../constant';
 import {AppText} from './AppText';
+import {fillStyle} from './colorStyles';
 import {Glyph, type GlyphName} from './Glyph';
 import {usePalette} from './ThemeProvider';
 import {Touchable} from './Touchable';
@@ -33,7 +34,7 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
-      style={[styles.button, {backgroundColor: palette[fill]}, style]}
+      style={[styles.button, fillStyle(palette[fill]), style]}
       {...rest}>
       {glyph && <Glyph name={glyph} tone={ink} />}
       <AppText variant="button" tone={ink} style={styles.label}>

@@ -5,6 +5,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {radius, type Palette} from '../constant';
+import {fillStyle} from './colorStyles';
 import {Glyph, type GlyphName} from './Glyph';
 import {usePalette} from './ThemeProvider';
 import {Touchable} from './Touchable';
@@ -38,7 +39,7 @@ export function GlyphButton({
     <Touchable
       aria-label={label}
       aria-busy={busy}
-      style={[styles.button, fill && {backgroundColor: palette[fill]}, style]}
+      style={[styles.button, fill && fillStyle(palette[fill]), style]}
       {...rest}>
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[tone]} />

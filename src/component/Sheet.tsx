@@ -1,95 +1,124 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetProps,
-} from '@gorhom/bottom-sheet';
-import type {ReactNode, Ref} from 'react';
-import {
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-  type ViewProps,
-} from 'react-native';
-import {radius, space} from '../constant';
-import {layout} from './layout';
-import {usePalette} from './ThemeProvider';
+import {useEffect, useMemo, useRef, type ReactNode} from 'react';
+import {ScrollView, StyleSheet, View, type ViewProps} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import {space} from '../constant';
+import {useMeasuredHeight} from '../hooks/useMeasuredHeight';
+import {inBrowser} from './map/pixels';
+import {SheetHandle, SheetSurface} from './SheetSurface';
 
-interface SheetProps extends Omit<BottomSheetProps, 'children'> {
-  ref?: Ref<SheetControls>;
+export interface SheetPlacement extends Pick<ViewProps, 'style' | 'onLayout'> {
+  /** How much of the sheet rests below the screen's edge. */
+  sunkBy?: number;
+  /** A drag then moves the sheet, and never scrolls it. */
+  canRise?: boolean;
+  /** The sheet springs back unless the caller then moves or removes it. */
+  onPull?: (isUpwards: boolean) => void;
+}
+
+interface SheetProps extends SheetPlacement {
+  heading: ReactNode;
   children: ReactNode;
-  onContentLayout?: (event: LayoutChangeEvent) => void;
   testID: string;
 }
 
-export type SheetControls = BottomSheet;
+const SLIDE = {duration: 200, easing: Easing.out(Easing.cubic)};
+const ENTRANCE = 120;
+const DRAG_SLOP = 8;
+const PULL = 70;
+const FLICK_CARRIES_S = 0.15;
 
-export const SHEET_HANDLE_HEIGHT = 22;
-
-const OPENING = {duration: 220};
-
-export function SheetHandle() {
-  const palette = usePalette();
-  return (
-    <View style={styles.handleArea}>
-      <View style={[styles.handle, {backgroundColor: palette.handle}]} />
-    </View>
-  );
-}
-
-export function SheetSurface({style, children, onLayout, testID}: ViewProps) {
-  const palette = usePalette();
-  return (
-    <View
-      testID={testID}
-      onLayout={onLayout}
-      style={[
-        style,
-        styles.surface,
-        layout.floating,
-        {backgroundColor: palette.background},
-      ]}>
-      {children}
-    </View>
-  );
-}
-
-/** A draggable sheet whose content scrolls once it is fully up. */
+/** Drags from anywhere, or by its heading alone while its content scrolls. */
 export function Sheet({
+  sunkBy = 0,
+  canRise,
+  onPull,
+  heading,
   children,
-  onContentLayout,
-  testID,
-  ...rest
+  ...surface
 }: SheetProps) {
-  return (
-    <BottomSheet
-      // By default the sheet is one "adjustable" element, hiding its content from screen readers.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      animationConfigs={OPENING}
+  const [roomHeight, onRoomLayout] = useMeasuredHeight(Infinity);
+  const [contentHeight, onContentLayout] = useMeasuredHeight(0);
+  const scrolls = !canRise && contentHeight > roomHeight + 1;
+  const scroller = useRef<ScrollView>(null);
+  const hasScrolled = useRef(false);
+  useEffect(() => {
+    if (hasScrolled.current && !scrolls) {
+      scroller.current?.scrollTo({y: 0});
+    }
+    hasScrolled.current = scrolls;
+  }, [scrolls]);
 
-      handleComponent={SheetHandle}
-      backgroundComponent={SheetSurface}
-      {...rest}>
-      <BottomSheetScrollView>
-        <View testID={testID} onLayout={onContentLayout} style={styles.content}>
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheet>
+  const rest = useSharedValue(sunkBy + ENTRANCE);
+  const drag = useSharedValue(0);
+  useEffect(() => rest.set(withTiming(sunkBy, SLIDE)), [rest, sunkBy]);
+  const position = useAnimatedStyle(() => ({
+    transform: [{translateY: Math.max(0, rest.get() + drag.get())}],
+  }));
+
+  const [headingPan, contentPan] = useMemo(
+    () =>
+      [true, !scrolls].map(isEnabled =>
+        Gesture.Pan()
+          .enabled(isEnabled)
+          .activeOffsetY([-DRAG_SLOP, DRAG_SLOP])
+          .onUpdate(({translationY}) => drag.set(translationY))
+          .onEnd(({translationY, velocityY}) => {
+            const reach = translationY + velocityY * FLICK_CARRIES_S;
+            if (onPull && Math.abs(reach) > PULL) {
+              scheduleOnRN(onPull, reach < 0);
+            }
+            drag.set(withTiming(0, SLIDE));
+          }),
+      ),
+    [scrolls, drag, onPull],
+  );
+
+  return (
+    <View style={styles.frame}>
+      <Animated.View style={[styles.sheet, position]}>
+        <SheetSurface {...surface}>
+          <GestureDetector gesture={headingPan}>
+            <View style={styles.heading}>
+              <SheetHandle />
+              {heading}
+            </View>
+          </GestureDetector>
+          <GestureDetector gesture={contentPan}>
+            <View style={styles.room}>
+              <ScrollView
+                ref={scroller}
+                scrollEnabled={scrolls}
+                onLayout={onRoomLayout}>
+                <View onLayout={onContentLayout} style={styles.content}>
+                  {children}
+                </View>
+              </ScrollView>
+            </View>
+          </GestureDetector>
+        </SheetSurface>
+      </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  surface: {
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
+  frame: {
+    ...StyleSheet.absoluteFill,
+    pointerEvents: 'box-none',
+    overflow: 'hidden',
+    // A browser would scroll a hidden overflow to show a focused button.
+    ...inBrowser({overflow: 'clip'}),
   },
-  handleArea: {
-    height: SHEET_HANDLE_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  handle: {width: 40, height: 4, borderRadius: 2},
+  sheet: {position: 'absolute', left: 0, right: 0, bottom: 0},
+  heading: {paddingHorizontal: space.page},
+  room: {flexShrink: 1},
   content: {
     gap: space.md,
     paddingHorizontal: space.page,

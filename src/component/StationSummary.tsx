@@ -32,6 +32,7 @@ export function StationSummary({
     <View style={layout.row}>
       {station && station.category !== 'none' ? (
         <View
+          accessible
           role="img"
           aria-label={text.station.ebikes(station.ebikes)}
           style={[styles.marker, stale && styles.dimmed]}>

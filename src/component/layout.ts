@@ -3,6 +3,7 @@ import {space} from '../constant';
 
 export const layout = StyleSheet.create({
   fill: {flex: 1},
+
   row: {flexDirection: 'row', alignItems: 'center', gap: space.md},
   /** A row whose last part drops to a line of its own when text is large. */
   wrappingRow: {

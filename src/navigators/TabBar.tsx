@@ -1,4 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../component/AppText';
 import {Glyph} from '../component/Glyph';
@@ -8,11 +9,16 @@ import {Touchable} from '../component/Touchable';
 import {fonts, size, space} from '../constant';
 import {routeTable} from '../routes/routeTable';
 
+interface TabProps {
+  tab: (typeof routeTable.tabs)[number];
+  routeKey: string;
+  selected: boolean;
+  navigation: BottomTabBarProps['navigation'];
+}
+
 /** Our own bar, since the library's has a fixed height that clips large text. */
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const palette = usePalette();
-  const labels = useText().common.tabs;
-
   return (
     <View
       style={[
@@ -23,40 +29,51 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
           borderColor: palette.divider,
         },
       ]}>
-      {routeTable.tabs.map(({name, id, glyph}, index) => {
-        const selected = index === state.index;
-        const tone = selected ? 'onPaper' : 'onPaperMuted';
-        const onPress = () => {
-          navigation.emit({
-            type: 'tabPress',
-            target: state.routes[index].key,
-            canPreventDefault: true,
-          });
-          navigation.navigate(name);
-        };
-        return (
-          <Touchable
-            key={id}
-            testID={`tab-${id}`}
-            aria-label={labels[id]}
-            selected={selected}
-            onPress={onPress}
-            style={styles.tab}>
-            <Glyph name={glyph} tone={tone} size={24} />
-            <AppText
-              variant="tag"
-              tone={tone}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={selected ? styles.selected : styles.idle}>
-              {labels[id]}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {routeTable.tabs.map((tab, index) => (
+        <Tab
+          key={tab.id}
+          tab={tab}
+          routeKey={state.routes[index].key}
+          selected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }
+
+const Tab = memo(({tab, routeKey, selected, navigation}: TabProps) => {
+  const label = useText().common.tabs[tab.id];
+  const tone = selected ? 'onPaper' : 'onPaperMuted';
+
+  function open() {
+    navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    navigation.navigate(tab.name);
+  }
+
+  return (
+    <Touchable
+      testID={`tab-${tab.id}`}
+      aria-label={label}
+      selected={selected}
+      onPress={open}
+      style={styles.tab}>
+      <Glyph name={tab.glyph} tone={tone} size={24} />
+      <AppText
+        variant="tag"
+        tone={tone}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={selected ? styles.selected : styles.idle}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth},

@@ -15,7 +15,9 @@ const elm = free('Elm', offset(start, 800));
 const oak = free('Oak', offset(start, 900, 90));
 const card = () => within(screen.getByTestId('summary-card'));
 const spoken = () =>
-  AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.flat();
+  AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(
+    ([message]) => message,
+  );
 
 beforeEach(() =>
   AccessibilityInfo.announceForAccessibilityWithOptions.mockClear(),
@@ -164,10 +166,11 @@ test.each([
     for (const name of taps) {
       await tap(name);
     }
-    // The map's lettering is part of a picture, and the lists say all that it does.
-    const onMap = screen
-      .queryAllByTestId('map')
-      .flatMap(map => within(map).queryAllByText(/./));
+    // Lettering in the map and its markers is part of a picture.
+    const onMap = [
+      ...screen.queryAllByTestId('map'),
+      ...screen.queryAllByRole('img'),
+    ].flatMap(picture => within(picture).queryAllByText(/./));
     const scaling = screen
       .getAllByText(/./)
       .filter(node => !onMap.includes(node));

@@ -59,6 +59,29 @@ test('stations are listed by distance, filtered, and found by name or label', as
   await expect(page.getByText('No station matches')).toBeVisible();
 });
 
+test('the list scrolls to its last station, and a search starts from the top', async ({
+  page,
+  app,
+  feed,
+}) => {
+  feed.setStations(
+    Array.from({length: 80}, (_, i) =>
+      paid(`Elm ${i + 1}`, offset(townHall, 50 + i * 20, 340)),
+    ),
+  );
+  await app.open();
+  await openTab(page, 'nearby');
+  await rows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(page.getByText('Elm 80')).toBeInViewport({timeout: 100});
+  }).toPass({intervals: [100]});
+  expect(await rows(page).count()).toBeLessThan(60);
+
+  await search(page, 'elm');
+  await expect(rows(page).getByText('Elm 1', {exact: true})).toBeInViewport();
+});
+
 test('a station across the river is never the card’s, and drops down the list', async ({
   page,
   app,

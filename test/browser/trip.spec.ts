@@ -150,6 +150,30 @@ test('taking the last e-bike oneself sets off no alarm', async ({
   expect(await app.vibrations()).toEqual([]);
 });
 
+test('the panel pulls up to show every step, and back down', async ({
+  page,
+  app,
+  feed,
+}) => {
+  const last = page.getByText('Arrive at Library Sq');
+  const pull = async by => {
+    await button(page, 'End').click({trial: true});
+    const {y} = await panel(page).boundingBox();
+    await page.mouse.move(195, y + 30);
+    await page.mouse.down();
+    await page.mouse.move(195, y + 30 + by, {steps: 8});
+    await page.mouse.up();
+  };
+  feed.setStations([target]);
+  await app.open();
+  await setOff(page);
+  await expect(last).not.toBeInViewport();
+  await pull(-200);
+  await expect(last).toBeInViewport();
+  await pull(200);
+  await expect(last).not.toBeInViewport();
+});
+
 test('straying brings a new route, and the card then uses its time', async ({
   page,
   app,

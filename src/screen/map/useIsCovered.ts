@@ -1,27 +1,29 @@
 import {useNavigation} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import {useEffect, useState} from 'react';
-import {Platform} from 'react-native';
-import {useIsOnTrip} from '../../hooks/useIsOnTrip';
+import {ROUTE_OPENING_MS, useIsOnTrip} from '../../hooks/useIsOnTrip';
 import type {StackParams} from '../../routes/routeNames';
 
 /** Whether the Route screen hides the map: not while it slides in or is swiped away. */
 export function useIsCovered(): boolean {
   const navigation = useNavigation();
-  // A browser swaps screens with no transition.
-  const [isSettled, setIsSettled] = useState(Platform.OS === 'web');
+  const isOnTrip = useIsOnTrip();
+  const [isCovered, setIsCovered] = useState(false);
 
   useEffect(() => {
-    const stack =
-      navigation.getParent<NativeStackNavigationProp<StackParams>>();
-    const stops = [
-      stack.addListener('transitionStart', () => setIsSettled(false)),
-      stack.addListener('transitionEnd', ({data}) =>
-        setIsSettled(data.closing),
-      ),
-    ];
-    return () => stops.forEach(stop => stop());
-  }, [navigation]);
+    if (!isOnTrip) {
+      return;
+    }
+    const timer = setTimeout(() => setIsCovered(true), ROUTE_OPENING_MS);
+    const stopListening = navigation
+      .getParent<NativeStackNavigationProp<StackParams>>()
+      .addListener('transitionStart', () => setIsCovered(false));
+    return () => {
+      clearTimeout(timer);
+      stopListening();
+      setIsCovered(false);
+    };
+  }, [isOnTrip, navigation]);
 
-  return useIsOnTrip() && isSettled;
+  return isCovered;
 }

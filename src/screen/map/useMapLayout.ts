@@ -3,12 +3,11 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import {SHEET_HANDLE_HEIGHT} from '../../component/Sheet';
 import {size, space} from '../../constant';
 import {useMeasuredHeight} from '../../hooks/useMeasuredHeight';
 import {USUAL_CARD_HEIGHT} from './card/SummaryCard';
 
-const USUAL_SHEET_CONTENT_HEIGHT = 340;
+const USUAL_SHEET_HEIGHT = 380;
 const ROOM_FOR_SELECTED_MARKER = 90;
 
 /** How much of the map lies under the controls above and the card or sheet below. */
@@ -19,13 +18,11 @@ export function useMapLayout(isSheetOpen: boolean) {
   );
   const [top, topBar] = useMeasuredHeight(safeArea.top + space.md + size.touch);
   const [cardHeight, card] = useMeasuredHeight(USUAL_CARD_HEIGHT);
-  const [contentHeight, sheetContent] = useMeasuredHeight(
-    USUAL_SHEET_CONTENT_HEIGHT,
-  );
+  const [sheetHeight, sheetContent] = useMeasuredHeight(USUAL_SHEET_HEIGHT);
 
   const maxSheetHeight = height - top - ROOM_FOR_SELECTED_MARKER;
   const bottom = isSheetOpen
-    ? Math.min(SHEET_HANDLE_HEIGHT + contentHeight, maxSheetHeight)
+    ? Math.min(sheetHeight, maxSheetHeight)
     : cardHeight;
   const insets = useMemo(() => ({top, bottom}), [top, bottom]);
 

@@ -1,12 +1,14 @@
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {useBoard, useFeedHealth} from '../../hooks/feed';
 import {useSetting} from '../../redux';
 
 /** The stations to draw. The filter spares the one whose sheet is open. */
 export function useMarkers(
   leadId: string | undefined,
-  selectedId: string | undefined,
+  openId: string | undefined,
 ) {
+  // The sheet comes first, and its marker grows a moment later.
+  const selectedId = useDeferredValue(openId);
   const board = useBoard();
   const {stale} = useFeedHealth();
   const [filter] = useSetting('filter');
@@ -25,5 +27,11 @@ export function useMarkers(
     [leadId, selectedId],
   );
 
-  return {stations, featuredIds, dimmed: stale};
+  // A station with no e-bike has no marker, so a pin shows where it is.
+  const stops = useMemo(
+    () => (selected?.category === 'none' ? [selected] : undefined),
+    [selected],
+  );
+
+  return {stops, stations, featuredIds, dimmed: stale};
 }

@@ -1,67 +1,37 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {useWhereabouts} from '../../component/LocationProvider';
 import {nearestFirst} from '../../core/geo';
-import {
-  checkNearest,
-  withCutOffDemoted,
-  type ReachById,
-} from '../../core/ranking';
+import {withCutOffDemoted, type ReachById} from '../../core/ranking';
 import {searchStations} from '../../core/search';
-import type {LiveStation} from '../../core/stations';
 import {useBoard} from '../../hooks/feed';
 import {useSavedStations} from '../../hooks/useSavedStations';
 import {useServices} from '../../hooks/useServices';
-import {
-  useStreetAnswer,
-  type StreetQuestion,
-} from '../../hooks/useStreetAnswer';
 import {useSetting} from '../../redux';
+import {useCheckedWalks} from './useCheckedWalks';
 
-const FIRST_SCREEN = 6;
-const FURTHER_DOWN = 30;
 const NONE_CHECKED: ReachById = new Map();
 
-function useCheck(
-  stations: readonly LiveStation[] | undefined,
-  wanted: number,
-) {
-  return useStreetAnswer(
-    useMemo(
-      (): StreetQuestion<ReachById> | null =>
-        stations
-          ? (streets, from, signal) =>
-              checkNearest(streets, from, stations, wanted, signal)
-          : null,
-      [stations, wanted],
-    ),
-  );
-}
-
-/** The first screenful is checked alone, so that it shows sooner. */
-function useWalks(
-  stations: readonly LiveStation[] | undefined,
-  isShown: boolean,
-) {
-  const first = useCheck(stations, FIRST_SCREEN);
-  return (
-    useCheck(first && isShown ? stations : undefined, FURTHER_DOWN) ?? first
-  );
-}
-
 /** The stations to list, undefined until their order is known. */
-export function useNearbyRows(query: string) {
+export function useNearbyRows(query: string, isScrolled: boolean) {
   const {city} = useServices();
-  const board = useBoard();
+  // Deferred, since this list is kept drawn behind the map and must not slow it.
+  const board = useDeferredValue(useBoard());
   const {origin, status} = useWhereabouts();
-  const [filter] = useSetting('filter');
+  const filter = useDeferredValue(useSetting('filter')[0]);
   const saved = useSavedStations();
 
-  const boardInFront = useIsFocused() ? board : null;
-  const walks = {
-    free: useWalks(boardInFront?.free, filter === 'free'),
-    all: useWalks(boardInFront?.withEbikes, filter === 'all'),
-  }[filter];
+  const toAll = useCheckedWalks(
+    board?.withEbikes,
+    isScrolled && filter === 'all',
+  );
+  // The free ones are further off: they are made ready next, while the filter is in reach.
+  const isFreeNeeded = (useIsFocused() && toAll) || filter === 'free';
+  const toFree = useCheckedWalks(
+    isFreeNeeded ? board?.free : undefined,
+    isScrolled && filter === 'free',
+  );
+  const walks = filter === 'free' ? toFree : toAll;
   const reachById = origin || status === 'locating' ? walks : NONE_CHECKED;
 
   const labels = useMemo(

@@ -1,4 +1,5 @@
 import {useEffect, useEffectEvent, useMemo, useRef} from 'react';
+import {AfterFirstFrame} from '../../component/AfterFirstFrame';
 import {useUserPoint, useWhereabouts} from '../../component/LocationProvider';
 import {CityMap, type MapHandle} from '../../component/map';
 import {MapButtons} from '../../component/MapButtons';
@@ -9,6 +10,8 @@ import {useBoard, useFeedHealth} from '../../hooks/feed';
 interface TripMapProps {
   target: LiveStation;
   trip: Trip | null;
+  /** No route is coming soon, so the map opens without one. */
+  isRouteless: boolean;
   insets: {top: number; bottom: number};
   height: number;
 }
@@ -16,7 +19,13 @@ interface TripMapProps {
 const FOLLOWING_ZOOM = 16.5;
 
 /** Shows the whole trip, then follows the rider once they set off. */
-export function TripMap({target, trip, insets, height}: TripMapProps) {
+export function TripMap({
+  target,
+  trip,
+  isRouteless,
+  insets,
+  height,
+}: TripMapProps) {
   const point = useUserPoint();
   const {origin, setManualPoint} = useWhereabouts();
   const {stale} = useFeedHealth();
@@ -25,6 +34,8 @@ export function TripMap({target, trip, insets, height}: TripMapProps) {
   const camera = useRef<'overview' | 'following' | 'byHand'>('overview');
 
   const legs = trip?.legs;
+  const wholeTrip = useMemo(() => legs?.flatMap(({points}) => points), [legs]);
+  const bothEnds = point ? [point, target] : [target];
   const hasMarker = live !== undefined && live.category !== 'none';
   const stations = useMemo(() => (hasMarker ? [live] : []), [hasMarker, live]);
   const featuredIds = useMemo(() => [target.id], [target]);
@@ -65,16 +76,16 @@ export function TripMap({target, trip, insets, height}: TripMapProps) {
     camera.current = 'overview';
   }, [target.id]);
   useEffect(() => {
-    if (legs && camera.current === 'overview') {
-      map.current?.frame([target, ...legs.flatMap(({points}) => points)]);
+    if (wholeTrip && camera.current === 'overview') {
+      map.current?.frame(wholeTrip);
     }
-  }, [legs, target, insets]);
+  }, [wholeTrip, insets]);
 
   return (
     <>
       <CityMap
         ref={map}
-        opening={point ? [point, target] : [target]}
+        opening={wholeTrip ?? (isRouteless ? bothEnds : null)}
         closestFrameZoom={FOLLOWING_ZOOM}
         insets={insets}
         stations={stations}
@@ -89,12 +100,14 @@ export function TripMap({target, trip, insets, height}: TripMapProps) {
           camera.current = 'byHand';
         }}
       />
-      <MapButtons
-        map={map}
-        insets={insets}
-        mapHeight={height}
-        onRecentre={follow}
-      />
+      <AfterFirstFrame>
+        <MapButtons
+          map={map}
+          insets={insets}
+          mapHeight={height}
+          onRecentre={follow}
+        />
+      </AfterFirstFrame>
     </>
   );
 }

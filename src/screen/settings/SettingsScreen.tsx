@@ -1,5 +1,6 @@
 import {ScrollView, StyleSheet} from 'react-native';
 import {version} from '../../../package.json';
+import {AfterFirstFrame} from '../../component/AfterFirstFrame';
 import {AppText} from '../../component/AppText';
 import {Card} from '../../component/Card';
 import {useText} from '../../component/LanguageProvider';
@@ -25,24 +26,26 @@ export function SettingsScreen() {
           <ChoiceRow setting="theme" choices={text.themes} />
           <ChoiceRow setting="language" choices={text.languages} />
         </Card>
-        <Card style={styles.notice}>
-          <AppText variant="strong" role="heading">
-            {text.pricing}
+        <AfterFirstFrame>
+          <Card style={styles.notice}>
+            <AppText variant="strong" role="heading">
+              {text.pricing}
+            </AppText>
+            <AppText tone="muted">{text.pricingNotice}</AppText>
+          </Card>
+          <Card style={styles.notice}>
+            <AppText variant="strong" role="heading">
+              {text.data}
+            </AppText>
+            <AppText tone="muted">{text.dataNotice}</AppText>
+            <AppText tone="muted">{text.mapCredit}</AppText>
+            <AppText tone="muted">{text.notAffiliated}</AppText>
+          </Card>
+          <ClearDataRow />
+          <AppText variant="caption" tone="muted" style={layout.centredText}>
+            {text.version(version)}
           </AppText>
-          <AppText tone="muted">{text.pricingNotice}</AppText>
-        </Card>
-        <Card style={styles.notice}>
-          <AppText variant="strong" role="heading">
-            {text.data}
-          </AppText>
-          <AppText tone="muted">{text.dataNotice}</AppText>
-          <AppText tone="muted">{text.mapCredit}</AppText>
-          <AppText tone="muted">{text.notAffiliated}</AppText>
-        </Card>
-        <ClearDataRow />
-        <AppText variant="caption" tone="muted" style={layout.centredText}>
-          {text.version(version)}
-        </AppText>
+        </AfterFirstFrame>
       </ScrollView>
     </Page>
   );

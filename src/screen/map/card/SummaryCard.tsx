@@ -10,7 +10,7 @@ import {useText} from '../../../component/LanguageProvider';
 import {layout} from '../../../component/layout';
 import {useWhereabouts} from '../../../component/LocationProvider';
 import {RetryFeedButton} from '../../../component/RetryFeedButton';
-import {SheetHandle, SheetSurface} from '../../../component/Sheet';
+import {SheetHandle, SheetSurface} from '../../../component/SheetSurface';
 import {Waiting} from '../../../component/Waiting';
 import {space} from '../../../constant';
 import {useBoard, useFeedHealth} from '../../../hooks/feed';

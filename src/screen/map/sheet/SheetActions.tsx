@@ -5,7 +5,6 @@ import {useText} from '../../../component/LanguageProvider';
 import {layout} from '../../../component/layout';
 import {size} from '../../../constant';
 import type {LiveStation} from '../../../core/stations';
-import type {TripMode} from '../../../core/trip';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {
   useDeleteWithUndo,
@@ -16,14 +15,9 @@ import {stationSaved, useAppDispatch} from '../../../redux';
 interface SheetActionsProps {
   station: LiveStation;
   offersRide: boolean;
-  onLeave: () => void;
 }
 
-export function SheetActions({
-  station,
-  offersRide,
-  onLeave,
-}: SheetActionsProps) {
+export function SheetActions({station, offersRide}: SheetActionsProps) {
   const text = useText().station;
   const dispatch = useAppDispatch();
   const deleteWithUndo = useDeleteWithUndo();
@@ -32,18 +26,13 @@ export function SheetActions({
     entry => entry.station?.id === station.id,
   )?.saved;
 
-  function setOff(mode: TripMode) {
-    startTrip(station, mode);
-    onLeave();
-  }
-
   return (
     <>
       <View style={layout.row}>
         <Button
           glyph="walk"
           label={text.walkHere}
-          onPress={() => setOff('walk')}
+          onPress={() => startTrip(station, 'walk')}
           style={layout.fill}
         />
         <GlyphButton
@@ -64,7 +53,7 @@ export function SheetActions({
           kind="plain"
           glyph="bike"
           label={text.bikeNearby}
-          onPress={() => setOff('bikeNearby')}
+          onPress={() => startTrip(station, 'bikeNearby')}
         />
       )}
     </>

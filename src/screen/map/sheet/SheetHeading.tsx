@@ -44,6 +44,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginRight: -space.md,
-    marginBottom: -space.md,
   },
 });

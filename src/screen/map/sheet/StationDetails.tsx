@@ -27,12 +27,11 @@ import {SheetActions} from './SheetActions';
 
 interface StationDetailsProps {
   station: LiveStation;
-  onLeave: () => void;
 }
 
 const REPORT_TICK_MS = 10_000;
 
-export function StationDetails({station, onLeave}: StationDetailsProps) {
+export function StationDetails({station}: StationDetailsProps) {
   const text = useText().station;
   const [isMember] = useSetting('isMember');
   const [longWalkMin] = useSetting('longWalkMin');
@@ -56,7 +55,6 @@ export function StationDetails({station, onLeave}: StationDetailsProps) {
     <SheetActions
       station={station}
       offersRide={!hasNoWalk && wholeMinutes(longestS) > longWalkMin}
-      onLeave={onLeave}
     />
   );
 

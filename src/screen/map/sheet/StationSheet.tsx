@@ -1,11 +1,12 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {memo, useCallback} from 'react';
+import {memo, useCallback, useEffect} from 'react';
 import {BackHandler, Platform, type LayoutChangeEvent} from 'react-native';
 import {useText} from '../../../component/LanguageProvider';
 import {Note} from '../../../component/Note';
 import {Sheet} from '../../../component/Sheet';
 import type {Station} from '../../../core/stations';
 import {useBoard} from '../../../hooks/feed';
+import {ROUTE_OPENING_MS, useIsOnTrip} from '../../../hooks/useIsOnTrip';
 import {SheetHeading} from './SheetHeading';
 import {StationDetails} from './StationDetails';
 
@@ -20,6 +21,22 @@ export const StationSheet = memo(
   ({station, maxHeight, onContentLayout, onClose}: StationSheetProps) => {
     const text = useText().station;
     const live = useBoard()?.byId.get(station.id);
+
+    const isOnTrip = useIsOnTrip();
+    useEffect(() => {
+      if (isOnTrip) {
+        const timer = setTimeout(onClose, ROUTE_OPENING_MS);
+        return () => {
+          clearTimeout(timer);
+          onClose();
+        };
+      }
+    }, [isOnTrip, onClose]);
+
+    const closeIfDown = useCallback(
+      (isUpwards: boolean) => isUpwards || onClose(),
+      [onClose],
+    );
 
     useFocusEffect(
       useCallback(() => {
@@ -36,17 +53,18 @@ export const StationSheet = memo(
     return (
       <Sheet
         testID="station-sheet"
-        enablePanDownToClose
-        maxDynamicContentSize={maxHeight}
-        onContentLayout={onContentLayout}
-        onClose={onClose}>
-        <SheetHeading
-          name={(live ?? station).name}
-          station={live}
-          onClose={onClose}
-        />
+        style={{maxHeight}}
+        onLayout={onContentLayout}
+        onPull={closeIfDown}
+        heading={
+          <SheetHeading
+            name={(live ?? station).name}
+            station={live}
+            onClose={onClose}
+          />
+        }>
         {live ? (
-          <StationDetails key={live.id} station={live} onLeave={onClose} />
+          <StationDetails key={live.id} station={live} />
         ) : (
           <Note glyph="alert">{`${text.gone}. ${text.goneHelp}`}</Note>
         )}

@@ -1,10 +1,12 @@
 import {useRef, useState} from 'react';
 import {useWhereabouts} from '../../../component/LocationProvider';
+import {wholeMinutes} from '../../../core/geo';
 import type {StationBoard} from '../../../core/stations';
 import {
   currentLeg,
   findShortcut,
   isStillQuicker,
+  remainderOf,
   type Trip,
 } from '../../../core/trip';
 import {useCancellableEffect} from '../../../hooks/useCancellableEffect';
@@ -40,13 +42,15 @@ export function useShortcut(trip: Trip, board: StationBoard) {
 
   const station = offerId === null ? undefined : board.byId.get(offerId);
   const {origin} = useWhereabouts();
-  useCancellableEffect([origin, station], async signal => {
-    if (
-      situation &&
-      station &&
-      !(await isStillQuicker({...situation, signal}, station).catch(() => true))
-    ) {
-      setOfferId(id => (id === station.id ? null : id));
+  const minutesLeft = wholeMinutes(remainderOf(trip).durationS);
+  useCancellableEffect([origin, minutesLeft, station], async signal => {
+    if (situation && station) {
+      const holds = await isStillQuicker({...situation, signal}, station).catch(
+        () => false,
+      );
+      if (!holds && !signal.aborted) {
+        setOfferId(null);
+      }
     }
   });
   if (offerId !== null && (station?.category !== 'free' || !currentLeg(trip))) {

@@ -6,6 +6,7 @@ import {Card} from '../../../component/Card';
 import {Facts} from '../../../component/Facts';
 import {useText} from '../../../component/LanguageProvider';
 import {Note} from '../../../component/Note';
+import type {SheetPlacement} from '../../../component/Sheet';
 import {Waiting} from '../../../component/Waiting';
 import type {Station} from '../../../core/stations';
 import {arrivalGuidance, type CountsOnArrival} from '../../../core/trip';
@@ -15,14 +16,15 @@ import {useIsForeground} from '../../../hooks/useIsForeground';
 import {useLinkFailureToast} from '../../../hooks/useLinkFailureToast';
 import {useServices} from '../../../hooks/useServices';
 import {useSetting} from '../../../redux';
-import {PanelHeading} from './PanelHeading';
+import {Panel} from './Panel';
 
 interface ArrivalProps {
+  placement: SheetPlacement;
   target: Station;
   onScan: () => void;
 }
 
-export function Arrival({target, onScan}: ArrivalProps) {
+export function Arrival({placement, target, onScan}: ArrivalProps) {
   const text = useText();
   const {links} = useServices();
   const reportFailure = useLinkFailureToast();
@@ -36,12 +38,14 @@ export function Arrival({target, onScan}: ArrivalProps) {
     Platform.OS === 'android' ? 'android' : 'ios'
   ];
   return (
-    <>
-      <PanelHeading title={text.trip.arrived}>
+    <Panel
+      placement={placement}
+      title={text.trip.arrived}
+      facts={
         <Facts
           facts={[target.name, station && text.station.ebikes(station.ebikes)]}
         />
-      </PanelHeading>
+      }>
       <Card testID="arrival-guidance">
         {guidance === 'checking' ? (
           <Waiting message={advice} />
@@ -61,7 +65,7 @@ export function Arrival({target, onScan}: ArrivalProps) {
           onPress={() => links.open(scanner).then(onScan, reportFailure)}
         />
       )}
-    </>
+    </Panel>
   );
 }
 

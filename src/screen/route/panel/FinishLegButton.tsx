@@ -1,7 +1,7 @@
-import {useEffect, useState} from 'react';
 import {useText} from '../../../component/LanguageProvider';
 import {LinkButton} from '../../../component/LinkButton';
 import type {Leg} from '../../../core/trip';
+import {useHasElapsed} from '../../../hooks/useHasElapsed';
 
 interface FinishLegButtonProps {
   stop: Leg['stop'];
@@ -13,11 +13,7 @@ const DOUBLE_TAP_MS = 700;
 
 export function FinishLegButton({stop, onPress}: FinishLegButtonProps) {
   const text = useText().route;
-  const [isNew, setIsNew] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsNew(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isNew = !useHasElapsed(DOUBLE_TAP_MS);
 
   return (
     <LinkButton

@@ -3,6 +3,7 @@ import {Button} from '../../../component/Button';
 import {Facts} from '../../../component/Facts';
 import {useText} from '../../../component/LanguageProvider';
 import {useUserPoint} from '../../../component/LocationProvider';
+import type {SheetPlacement} from '../../../component/Sheet';
 import {Waiting} from '../../../component/Waiting';
 import {straightWalk} from '../../../core/geo';
 import type {Station} from '../../../core/stations';
@@ -11,16 +12,17 @@ import {useLinkFailureToast} from '../../../hooks/useLinkFailureToast';
 import {useServices} from '../../../hooks/useServices';
 import {formatDuration} from '../../../localization';
 import type {PlanFailure} from '../usePlannedTrip';
-import {PanelHeading} from './PanelHeading';
+import {Panel} from './Panel';
 
 interface NoRouteProps {
+  placement: SheetPlacement;
   target: Station;
   /** Null while the route is still being found. */
   failure: PlanFailure | null;
   onRetry: () => void;
 }
 
-export function NoRoute({target, failure, onRetry}: NoRouteProps) {
+export function NoRoute({placement, target, failure, onRetry}: NoRouteProps) {
   const text = useText();
   const {links} = useServices();
   const point = useUserPoint();
@@ -29,15 +31,16 @@ export function NoRoute({target, failure, onRetry}: NoRouteProps) {
   const estimate = point && straightWalk(point, target);
 
   return (
-    <>
-      <PanelHeading
-        title={estimate ? formatDuration(estimate.durationS) : target.name}>
-        {estimate && (
+    <Panel
+      placement={placement}
+      title={estimate ? formatDuration(estimate.durationS) : target.name}
+      facts={
+        estimate && (
           <Facts
             facts={[text.route.estimate, distanceText(estimate.distanceM)]}
           />
-        )}
-      </PanelHeading>
+        )
+      }>
       {failure ? (
         <>
           <Banner glyph="alert" message={text.route.failure[failure]} />
@@ -53,6 +56,6 @@ export function NoRoute({target, failure, onRetry}: NoRouteProps) {
       ) : (
         <Waiting message={text.route.planning} />
       )}
-    </>
+    </Panel>
   );
 }

@@ -1,4 +1,4 @@
-import {memo, useDeferredValue} from 'react';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {AppText} from '../../../component/AppText';
 import {Card} from '../../../component/Card';
@@ -22,25 +22,21 @@ interface LegStepsProps {
 
 export function StepList({trip}: StepListProps) {
   const text = useText();
-  // The steps start below the fold, so the line and the times are drawn first.
-  const isShown = useDeferredValue(true, false);
+
   return (
     <>
       <AppText variant="strong" role="heading">
         {text.route.steps}
       </AppText>
-      {isShown &&
-        trip.legs
-          .slice(trip.legIndex)
-          .map((leg, index) => (
-            <LegSteps
-              key={leg.stop}
-              leg={leg}
-              currentIndex={
-                index === 0 ? currentStep(leg, trip.shareDone).index : -1
-              }
-            />
-          ))}
+      {trip.legs.slice(trip.legIndex).map((leg, index) => (
+        <LegSteps
+          key={leg.stop}
+          leg={leg}
+          currentIndex={
+            index === 0 ? currentStep(leg, trip.shareDone).index : -1
+          }
+        />
+      ))}
     </>
   );
 }

@@ -1,10 +1,13 @@
+import {useDeferredValue} from 'react';
 import {View} from 'react-native';
+import {AfterFirstFrame} from '../../../component/AfterFirstFrame';
 import {Facts} from '../../../component/Facts';
 import {FeedAge} from '../../../component/FeedAge';
 import {useText} from '../../../component/LanguageProvider';
 import {layout} from '../../../component/layout';
 import {Note} from '../../../component/Note';
 import {OutlookNote} from '../../../component/OutlookNote';
+import type {SheetPlacement} from '../../../component/Sheet';
 import type {Stretch} from '../../../core/geo';
 import {
   hasRide,
@@ -20,9 +23,11 @@ import {formatClock, formatDuration} from '../../../localization';
 import {useSetting} from '../../../redux';
 import {FinishLegButton} from './FinishLegButton';
 import {LegRow} from './LegRow';
-import {PanelHeading} from './PanelHeading';
+import {Panel} from './Panel';
+import {StepList} from './StepList';
 
-interface TripSummaryProps {
+interface UnderWayProps {
+  placement: SheetPlacement;
   trip: Trip;
   noRide: NoRideReason | undefined;
   onFinishLeg: () => void;
@@ -30,7 +35,12 @@ interface TripSummaryProps {
 
 const CLOCK_TICK_MS = 15_000;
 
-export function TripSummary({trip, noRide, onFinishLeg}: TripSummaryProps) {
+export function UnderWay({
+  placement,
+  trip,
+  noRide,
+  onFinishLeg,
+}: UnderWayProps) {
   const text = useText().route;
   const [isMember] = useSetting('isMember');
   const target = useBoard()?.byId.get(trip.target.id);
@@ -38,10 +48,10 @@ export function TripSummary({trip, noRide, onFinishLeg}: TripSummaryProps) {
   const hasRideAhead = hasRide(trip.legs.slice(trip.legIndex));
 
   return (
-    <>
-      <PanelHeading title={formatDuration(remainder.durationS)}>
-        <DistanceAndClock {...remainder} />
-      </PanelHeading>
+    <Panel
+      placement={placement}
+      title={formatDuration(remainder.durationS)}
+      facts={<DistanceAndClock {...remainder} />}>
       {noRide && <Note glyph="info">{text.noRide[noRide]}</Note>}
       {hasRideAhead && !isMember && <Note glyph="info">{text.classicFee}</Note>}
       {trip.legs.map((_, index) => (
@@ -64,7 +74,10 @@ export function TripSummary({trip, noRide, onFinishLeg}: TripSummaryProps) {
           {text.dockFirst}
         </Note>
       )}
-    </>
+      <AfterFirstFrame>
+        <StepList trip={trip} />
+      </AfterFirstFrame>
+    </Panel>
   );
 }
 
@@ -73,6 +86,13 @@ function DistanceAndClock({distanceM, durationS}: Stretch) {
   const {locale} = useServices();
   const distanceText = useDistanceText();
   const arrival = useNow(CLOCK_TICK_MS) + durationS * 1000;
-  const clock = formatClock(arrival, text.localeTag, locale.uses24HourClock());
-  return <Facts facts={[distanceText(distanceM), text.route.arrive(clock)]} />;
+  // The first use of Intl is slow, so the route does not wait for it.
+  const clock =
+    useDeferredValue(true, false) &&
+    formatClock(arrival, text.localeTag, locale.uses24HourClock());
+  return (
+    <Facts
+      facts={[distanceText(distanceM), clock && text.route.arrive(clock)]}
+    />
+  );
 }

@@ -4,24 +4,28 @@ import {AppText} from '../../../component/AppText';
 import {Button} from '../../../component/Button';
 import {useText} from '../../../component/LanguageProvider';
 import {layout} from '../../../component/layout';
+import {Sheet, type SheetPlacement} from '../../../component/Sheet';
 import {Squeezable} from '../../../component/Squeezable';
+import {space} from '../../../constant';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 
-interface PanelHeadingProps {
+interface PanelProps {
+  placement: SheetPlacement;
   title: string;
+  facts: ReactNode;
   children: ReactNode;
 }
 
-export function PanelHeading({title, children}: PanelHeadingProps) {
+export function Panel({placement, title, facts, children}: PanelProps) {
   const text = useText();
   const {endTrip} = useAppNavigation();
-  return (
-    <View style={layout.wrappingRow}>
+  const heading = (
+    <View style={[layout.wrappingRow, styles.heading]}>
       <Squeezable downTo={140}>
         <AppText variant="title" role="heading">
           {title}
         </AppText>
-        {children}
+        {facts}
       </Squeezable>
       <Button
         kind="plain"
@@ -31,8 +35,14 @@ export function PanelHeading({title, children}: PanelHeadingProps) {
       />
     </View>
   );
+  return (
+    <Sheet testID="route-panel" heading={heading} {...placement}>
+      {children}
+    </Sheet>
+  );
 }
 
 const styles = StyleSheet.create({
+  heading: {paddingBottom: space.md},
   end: {minWidth: 84},
 });
