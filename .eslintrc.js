@@ -47,9 +47,12 @@ module.exports = {
   root: true,
   extends: '@react-native',
   ignorePatterns: ['/packs/', '/dist/', '/android/', '/ios/', '/vendor/'],
-  rules: {'@typescript-eslint/no-explicit-any': 'error'},
-  plugins: ['@typescript-eslint'],
   overrides: [
+    {
+      files: ['*.ts', '*.tsx'],
+      rules: {'@typescript-eslint/no-explicit-any': 'error'},
+    },
+    {files: ['*.mts'], parser: '@typescript-eslint/parser'},
     layer(['App.tsx', 'src/**'], []),
     layer(['src/component/**', 'src/hooks/**'], ABOVE_COMPONENTS),
     layer(['src/redux/**', 'src/device/**'], ABOVE_STATE),

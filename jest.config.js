@@ -19,7 +19,6 @@ const UNTRANSPILED = [
   'supercluster',
   'kdbush',
   'flatqueue',
-  'flatbush',
   'pbf',
   'geojson-vt',
   'rbush',

@@ -3,7 +3,7 @@ import {MAX_FONT_SCALE, typeScale, type Palette} from '../constant';
 import {inkStyle} from './colorStyles';
 import {usePalette} from './ThemeProvider';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: keyof typeof typeScale;
   tone?: keyof Palette;
 }

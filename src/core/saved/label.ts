@@ -1,6 +1,6 @@
 export const MAX_LABEL_LENGTH = 40;
 
-export type LabelRefusal = 'empty' | 'tooLong';
+type LabelRefusal = 'empty' | 'tooLong';
 
 // What a reader counts as one character: a flag, or a code point with its
 // accents, skin tone and joined emoji. Hermes has no Intl.Segmenter.

@@ -31,12 +31,8 @@ const TURNS = {
   uTurn: 'Turn around',
 };
 
-export function describeStep({
-  maneuver,
-  street,
-  way,
-  bearing,
-}: RouteStep): string {
+export function describeStep(step: RouteStep): string {
+  const {maneuver, street, way, bearing} = step;
   const name = street ?? UNNAMED[way];
   return maneuver === 'depart'
     ? `Head ${compassPoint(bearing, COMPASS)} on ${name}`

@@ -31,12 +31,8 @@ const TURNS = {
   uTurn: 'Da la vuelta y sigue',
 };
 
-export function describeStep({
-  maneuver,
-  street,
-  way,
-  bearing,
-}: RouteStep): string {
+export function describeStep(step: RouteStep): string {
+  const {maneuver, street, way, bearing} = step;
   const action =
     maneuver === 'depart'
       ? `Ve hacia el ${compassPoint(bearing, COMPASS)}`
