@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {space} from '../constant';
+import {useFontScale} from '../hooks/useFontScale';
 import {useMeasuredHeight} from '../hooks/useMeasuredHeight';
 import {inBrowser} from './map/pixels';
 import {SheetHandle, SheetSurface} from './SheetSurface';
@@ -31,6 +32,7 @@ interface SheetProps extends SheetPlacement {
 const SLIDE = {duration: 200, easing: Easing.out(Easing.cubic)};
 const ENTRANCE = 120;
 const DRAG_SLOP = 8;
+const LARGE_TEXT = 1.4;
 const PULL = 70;
 const FLICK_CARRIES_S = 0.15;
 
@@ -46,6 +48,8 @@ export function Sheet({
   const [roomHeight, onRoomLayout] = useMeasuredHeight(Infinity);
   const [contentHeight, onContentLayout] = useMeasuredHeight(0);
   const scrolls = !canRise && contentHeight > roomHeight + 1;
+  // In large text a heading that stayed put could leave no room to scroll.
+  const isHeadingPinned = useFontScale() < LARGE_TEXT;
   const scroller = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
   useEffect(() => {
@@ -87,7 +91,7 @@ export function Sheet({
           <GestureDetector gesture={headingPan}>
             <View style={styles.heading}>
               <SheetHandle />
-              {heading}
+              {isHeadingPinned && heading}
             </View>
           </GestureDetector>
           <GestureDetector gesture={contentPan}>
@@ -97,6 +101,7 @@ export function Sheet({
                 scrollEnabled={scrolls}
                 onLayout={onRoomLayout}>
                 <View onLayout={onContentLayout} style={styles.content}>
+                  {!isHeadingPinned && heading}
                   {children}
                 </View>
               </ScrollView>
