@@ -96,6 +96,15 @@ it('numbers its stops only when there are several', async () => {
   expect(screen.getByTestId('stop-1')).toHaveTextContent('1');
 });
 
+it('draws the markers in sight before those that wait past the edge', async () => {
+  render(map({stations: []}));
+  await layOut();
+  jest.clearAllMocks();
+  const pastTheEdge = {...station('far', 9), lon: centre.lon + 0.0076};
+  screen.rerender(map({stations: [pastTheEdge, station('near', 1)]}));
+  expect(PaidMarker.mock.calls.map(([{count}]) => count)).toEqual([1, null]);
+});
+
 it('redraws only the marker that a poll changed, and no tile', async () => {
   render(map());
   await layOut();

@@ -1,11 +1,12 @@
 import {memo, useMemo} from 'react';
 import type {LatLon} from '../../../core/geo';
 import type {WorldPoint} from '../../../core/map';
-import type {MarkerSource, Stage} from '../../../core/map/view';
+import {markerKey, type MarkerSource, type Stage} from '../../../core/map/view';
 import type {Rig} from '../camera/rig';
 import {useStaged} from '../useStaged';
 import {ClusterPin} from './ClusterPin';
 import {StationPin} from './StationPin';
+import {useVisibleFirst} from './useVisibleFirst';
 
 interface MarkersProps {
   rig: Rig;
@@ -28,7 +29,7 @@ export const Markers = memo(function MarkersView({
 }: MarkersProps) {
   const scene = useStaged(stage, state => state.overlay);
   const markers = useMemo(
-    () => scene && source.markersAround(scene.camera, scene.viewport),
+    () => (scene ? source.markersAround(scene.camera, scene.viewport) : []),
     [source, scene],
   );
   // Counts are dealt out at rest, or they would flicker all through a pan.
@@ -39,10 +40,10 @@ export const Markers = memo(function MarkersView({
     [source, rest, rider],
   );
 
-  return markers?.map(marker =>
+  return useVisibleFirst(markers, scene).map(marker =>
     marker.kind === 'station' ? (
       <StationPin
-        key={`station ${marker.station.id}`}
+        key={markerKey(marker)}
         rig={rig}
         x={marker.x}
         y={marker.y}
@@ -57,7 +58,7 @@ export const Markers = memo(function MarkersView({
       />
     ) : (
       <ClusterPin
-        key={`cluster ${marker.id}`}
+        key={markerKey(marker)}
         rig={rig}
         x={marker.x}
         y={marker.y}

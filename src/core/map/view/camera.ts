@@ -166,6 +166,15 @@ export function boxInView(
   ]);
 }
 
+export function boxAboveCard(
+  camera: Camera,
+  viewport: Viewport,
+  margin = 0,
+): Box {
+  const height = viewport.height - viewport.bottom;
+  return boxInView(camera, {...viewport, height}, margin);
+}
+
 export function boxOfBounds({west, south, east, north}: Bounds): Box {
   return boxAround([
     project({lat: north, lon: west}),

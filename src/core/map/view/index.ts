@@ -1,10 +1,10 @@
-export {overlaps, type Box} from './box';
+export {holds, overlaps, type Box} from './box';
 export * from './camera';
 export * from './hitTest';
 export * from './linePieces';
-export type * from './marker';
+export * from './marker';
 export * from './markerShape';
 export * from './markerSource';
 export * from './moves';
-export {spanOfTile} from './tileGrid';
+export {spanOfTile, tilesOver} from './tileGrid';
 export * from './stage';

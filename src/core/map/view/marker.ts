@@ -16,3 +16,7 @@ export interface ClusterMarker extends WorldPoint {
 }
 
 export type Marker = StationMarker | ClusterMarker;
+
+export function markerKey(marker: Marker): string {
+  return `${marker.kind} ${marker.kind === 'station' ? marker.station.id : marker.id}`;
+}

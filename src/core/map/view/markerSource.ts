@@ -3,6 +3,7 @@ import type {LiveStation} from '../../stations';
 import {project, unproject} from '../mercator';
 import {holds, type Box} from './box';
 import {
+  boxAboveCard,
   boxInView,
   clearCentre,
   toWorld,
@@ -107,11 +108,7 @@ export function createMarkerSource(
       if (zoomAt(camera.span) < STREET_ZOOM) {
         return ids;
       }
-      const aboveCard = {
-        ...viewport,
-        height: viewport.height - viewport.bottom,
-      };
-      const visible = boundsOf(boxInView(camera, aboveCard));
+      const visible = boundsOf(boxAboveCard(camera, viewport));
       const from =
         rider && isWithin(rider, visible)
           ? rider
