@@ -49,7 +49,7 @@ export const ClusterPin = memo(function ClusterPinView({
         </Svg>
         <Count
           value={stations}
-          color={hasFree ? palette.freeInk : palette.muted}
+          color={hasFree ? palette.text : palette.muted}
           fontSize={stations < 100 ? 12 : 11}
           width={WIDTH}
           height={HEIGHT}
