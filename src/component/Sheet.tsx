@@ -11,7 +11,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {space} from '../constant';
 import {useFontScale} from '../hooks/useFontScale';
 import {useMeasuredHeight} from '../hooks/useMeasuredHeight';
-import {inBrowser} from './map/pixels';
+import {inBrowser} from './inBrowser';
 import {SheetHandle, SheetSurface} from './SheetSurface';
 
 export interface SheetPlacement extends Pick<ViewProps, 'style' | 'onLayout'> {
@@ -73,9 +73,9 @@ export function Sheet({
           .enabled(isEnabled)
           .activeOffsetY([-DRAG_SLOP, DRAG_SLOP])
           .onUpdate(({translationY}) => drag.set(translationY))
-          .onEnd(({translationY, velocityY}) => {
+          .onEnd(({translationY, velocityY}, wasReleased) => {
             const reach = translationY + velocityY * FLICK_CARRIES_S;
-            if (onPull && Math.abs(reach) > PULL) {
+            if (onPull && wasReleased && Math.abs(reach) > PULL) {
               scheduleOnRN(onPull, reach < 0);
             }
             drag.set(withTiming(0, SLIDE));

@@ -5,6 +5,7 @@ import {mapStyles} from '../../constant/mapStyle';
 import {createTileReader, unproject} from '../../core/map';
 import {clearCentre, createStage, toWorld} from '../../core/map/view';
 import {useServices} from '../../hooks/useServices';
+import {inBrowser} from '../inBrowser';
 import {useThemeName} from '../ThemeProvider';
 import {useRig} from './camera/rig';
 import {useLooks} from './camera/useLooks';
@@ -13,7 +14,6 @@ import {MapCredit} from './MapCredit';
 import {MapFault} from './MapFault';
 import {MapPicture} from './MapPicture';
 import type {CityMapProps} from './mapProps';
-import {inBrowser} from './pixels';
 import {useStaged} from './useStaged';
 
 export function CityMap(props: CityMapProps) {

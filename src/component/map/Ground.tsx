@@ -2,8 +2,9 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {spanAt, STREET_ZOOM, toScreen, type Stage} from '../../core/map/view';
+import {inBrowser} from '../inBrowser';
 import type {Rig} from './camera/rig';
-import {inBrowser, shiftBy} from './pixels';
+import {shiftBy} from './pixels';
 import {useStaged} from './useStaged';
 
 interface GroundProps {

@@ -11,10 +11,10 @@ import {
   type LinePiece,
   type Stage,
 } from '../../core/map/view';
+import {inBrowser} from '../inBrowser';
 import {usePalette} from '../ThemeProvider';
 import {Sheet} from './Ground';
 import type {MapLine} from './mapProps';
-import {inBrowser} from './pixels';
 import {useStaged} from './useStaged';
 
 interface LinesProps {

@@ -7,8 +7,8 @@ import {
   type StagedTile,
   type Stage,
 } from '../../core/map/view';
+import {inBrowser} from '../inBrowser';
 import {Sheet} from './Ground';
-import {inBrowser} from './pixels';
 import {MapTile} from './tile';
 import {useStaged} from './useStaged';
 

@@ -1,4 +1,4 @@
-import {PixelRatio, Platform, type ViewStyle} from 'react-native';
+import {PixelRatio} from 'react-native';
 import type {ScreenPoint} from '../../core/map/view';
 
 const PIXELS_PER_POINT = PixelRatio.get();
@@ -10,9 +10,4 @@ export function shiftBy({x, y}: ScreenPoint) {
     {translateX: Math.round(x * PIXELS_PER_POINT) / PIXELS_PER_POINT},
     {translateY: Math.round(y * PIXELS_PER_POINT) / PIXELS_PER_POINT},
   ] as const;
-}
-
-/** CSS that makes a browser treat a view as phones already do. */
-export function inBrowser(css: Record<string, string>): ViewStyle {
-  return Platform.select({web: css, default: {}});
 }

@@ -1,10 +1,11 @@
 import {useQuery} from '@tanstack/react-query';
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {
   decodeSnapshot,
   encodeSnapshot,
   type FeedSnapshot,
 } from '../../core/feed';
+import {useHasElapsed} from '../useHasElapsed';
 import {useServices} from '../useServices';
 
 /** The first poll waits this long for the addresses that the cache holds. */
@@ -23,14 +24,7 @@ export function useCachedFeedQuery() {
     staleTime: Infinity,
   });
 
-  const [isOverdue, setOverdue] = useState(false);
-  useEffect(() => {
-    if (isPending) {
-      const timer = setTimeout(() => setOverdue(true), READ_PATIENCE_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [isPending]);
-
+  const isOverdue = useHasElapsed(isPending ? READ_PATIENCE_MS : null);
   return {cached: data ?? undefined, isAwaited: isPending && !isOverdue};
 }
 

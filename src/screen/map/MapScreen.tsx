@@ -96,7 +96,7 @@ export function MapScreen() {
         <StationSheet
           station={selected}
           maxHeight={maxSheetHeight}
-          onContentLayout={measure.sheetContent}
+          onLayout={measure.sheet}
           onClose={closeSheet}
         />
       )}

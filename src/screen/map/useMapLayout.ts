@@ -18,7 +18,7 @@ export function useMapLayout(isSheetOpen: boolean) {
   );
   const [top, topBar] = useMeasuredHeight(safeArea.top + space.md + size.touch);
   const [cardHeight, card] = useMeasuredHeight(USUAL_CARD_HEIGHT);
-  const [sheetHeight, sheetContent] = useMeasuredHeight(USUAL_SHEET_HEIGHT);
+  const [sheetHeight, sheet] = useMeasuredHeight(USUAL_SHEET_HEIGHT);
 
   const maxSheetHeight = height - top - ROOM_FOR_SELECTED_MARKER;
   const bottom = isSheetOpen
@@ -30,6 +30,6 @@ export function useMapLayout(isSheetOpen: boolean) {
     height,
     insets,
     maxSheetHeight,
-    measure: {screen, topBar, card, sheetContent},
+    measure: {screen, topBar, card, sheet},
   };
 }

@@ -1,7 +1,8 @@
-import {useEffect, useMemo, useRef, useState, type RefObject} from 'react';
+import {useEffect, useMemo, useRef, type RefObject} from 'react';
 import {useWhereabouts} from '../../component/LocationProvider';
 import type {MapHandle} from '../../component/map';
 import type {LatLon} from '../../core/geo';
+import {useHasElapsed} from '../../hooks/useHasElapsed';
 import {useServices} from '../../hooks/useServices';
 import type {CardAnswer} from './useCardAnswer';
 
@@ -18,7 +19,7 @@ export function useOpeningFrame(
 ) {
   const {city} = useServices();
   const {origin, status} = useWhereabouts();
-  const [isPatient, setIsPatient] = useState(true);
+  const isPatient = !useHasElapsed(PATIENCE_MS);
   const isFrameDue = useRef(true);
 
   const points = useMemo(
@@ -28,11 +29,6 @@ export function useOpeningFrame(
   );
   const isAnswered = origin !== null && answer !== undefined;
   const isLocated = origin !== null;
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsPatient(false), PATIENCE_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   useEffect(() => {
     if (status === 'locating') {

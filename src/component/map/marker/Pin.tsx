@@ -3,8 +3,9 @@ import {StyleSheet, View, type ViewProps, type ViewStyle} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import type {WorldPoint} from '../../../core/map';
 import {PLAIN_TARGET, toScreen, type Target} from '../../../core/map/view';
+import {inBrowser} from '../../inBrowser';
 import type {Rig} from '../camera/rig';
-import {inBrowser, shiftBy} from '../pixels';
+import {shiftBy} from '../pixels';
 
 interface PinboardProps {
   rig: Rig;

@@ -13,12 +13,12 @@ import {StationDetails} from './StationDetails';
 interface StationSheetProps {
   station: Station;
   maxHeight: number;
-  onContentLayout: (event: LayoutChangeEvent) => void;
+  onLayout: (event: LayoutChangeEvent) => void;
   onClose: () => void;
 }
 
 export const StationSheet = memo(
-  ({station, maxHeight, onContentLayout, onClose}: StationSheetProps) => {
+  ({station, maxHeight, onLayout, onClose}: StationSheetProps) => {
     const text = useText().station;
     const live = useBoard()?.byId.get(station.id);
 
@@ -54,7 +54,7 @@ export const StationSheet = memo(
       <Sheet
         testID="station-sheet"
         style={{maxHeight}}
-        onLayout={onContentLayout}
+        onLayout={onLayout}
         onPull={closeIfDown}
         heading={
           <SheetHeading
