@@ -58,8 +58,11 @@ export function scenePlugin(settings: PreviewSettings): Plugin {
       );
     },
     configurePreviewServer(server) {
-      const file = path.join(server.config.build.outDir, 'index.html');
+      const {outDir} = server.config.build;
+      const file = path.join(outDir, 'index.html');
       addRoutes(server.middlewares, () => readFile(file, 'utf8'));
+      // Vite's own handler gzips each answer anew, which the benchmark would time.
+      server.middlewares.use(sirv(outDir));
     },
   };
 }
