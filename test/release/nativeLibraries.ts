@@ -25,9 +25,12 @@ function permissionsOf(androidModule: string): string[] {
 
 /** Checks autolinking, codegen and merged permissions, and counts libraries. */
 export async function checkNativeLibraries(scratch: string): Promise<number> {
-  const linked: Record<string, LinkedLibrary> = JSON.parse(
-    await reactNative('config'),
-  ).dependencies;
+  const config = JSON.parse(await reactNative('config'));
+  assert(
+    config.project.ios.automaticPodsInstallation,
+    '`npm run ios` would install no pods',
+  );
+  const linked: Record<string, LinkedLibrary> = config.dependencies;
   const names = Object.keys(dependencies).filter(
     name => name !== 'react-native' && hasNativeCode(name),
   );
