@@ -11,6 +11,7 @@ import {
   paid,
   townHall,
   unlockPhone,
+  warning,
 } from './rider';
 import {expect, test} from './support';
 
@@ -25,8 +26,9 @@ async function expectAccessible(page, screen) {
     .map(({id, nodes}) => `${id}: ${nodes[0].html.slice(0, 200)}`);
   expect.soft(serious, screen).toEqual([]);
 
+  // The panel's title is a button for screen readers alone.
   const small = await page
-    .locator('[role=button], [role=switch], input')
+    .locator('[role=button]:not([aria-expanded]), [role=switch], input')
     .evaluateAll(
       (elements, least) =>
         elements
@@ -90,6 +92,7 @@ for (const theme of ['Navy', 'Light']) {
     await page.getByTestId('backup').first().waitFor();
     await expectAccessible(page, 'a warning');
     await app.moveTo(library);
+    await button(warning(page), 'I have docked').click();
     await button(page, 'Scan in the official app').waitFor();
     await expectAccessible(page, 'arrival');
   });

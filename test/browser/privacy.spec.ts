@@ -71,6 +71,7 @@ test('using every feature asks for the feed alone, and stores no position', asyn
   await unlockPhone(app);
   await warning(page).getByText('Backup Rd').click();
   await app.moveTo(visited[2]);
+  await button(warning(page), 'I have docked').click();
   await button(page, 'Scan in the official app').click();
   await button(page, 'End').click();
   await expect(card(page)).toContainText('Backup Rd');

@@ -39,24 +39,24 @@ export function followRider(
     return trip;
   }
 
-  if (isNear(rider, trip.target, ARRIVED_WITHIN_M) && leg.kind === 'walk') {
-    return onLeg(trip, trip.legs.length);
+  const isAtTarget = isNear(rider, trip.target, ARRIVED_WITHIN_M);
+  // A walk that ends at the target is over, even one that set out for a pickup.
+  if (isAtTarget && (leg.kind === 'walk' || trip.standingAt === 'stop')) {
+    return followRider(finishLeg(trip), rider, board);
   }
   if (trip.standingAt === 'stop') {
-    const hasLeft =
-      !isNear(rider, leg.to, STRAYED_BEYOND_M) ||
-      isNear(rider, trip.target, ARRIVED_WITHIN_M);
-    return hasLeft ? followRider(finishLeg(trip), rider, board) : trip;
+    return isNear(rider, leg.to, STRAYED_BEYOND_M)
+      ? trip
+      : followRider(leaveStop(trip, rider), rider, board);
   }
-  // Nobody gets a bike at an empty pickup, or is rid of one at a full dock.
-  if (isNear(rider, leg.to, ARRIVED_WITHIN_M) && !blockageAt(leg, board)) {
+  if (isNear(rider, leg.to, ARRIVED_WITHIN_M) && canUseStop(leg, trip, board)) {
     return followRider(
       {...trip, shareDone: 1, strayedAt: null, standingAt: 'stop'},
       rider,
       board,
     );
   }
-  if (isNear(rider, trip.target, ARRIVED_WITHIN_M)) {
+  if (isAtTarget) {
     return {...trip, standingAt: 'target'};
   }
   return followLine({...trip, standingAt: null}, leg, rider, board);
@@ -68,6 +68,21 @@ export function withTargetTurnedFree(trip: Trip, board: StationBoard): Trip {
   return target?.category === 'free' && trip.target.category !== 'free'
     ? {...trip, target}
     : trip;
+}
+
+function canUseStop(leg: Leg, {target}: Trip, board: StationBoard): boolean {
+  const isFreeTarget =
+    leg.to.id === target.id && board.byId.get(target.id)?.category === 'free';
+  return !isFreeTarget && !blockageAt(leg, board);
+}
+
+/** A rough fix can reach a stop that the rider has not, and the next falls back short of it. */
+function leaveStop(trip: Trip, rider: UserPoint): Trip {
+  const [offWayInM, offWayOnM] = trip.legs
+    .slice(trip.legIndex)
+    .map(({points}) => placeOnLine(rider, points, 0).offM);
+  const isOnWayIn = offWayInM <= JITTER_M && offWayOnM > offWayInM + JITTER_M;
+  return isOnWayIn ? {...trip, standingAt: null} : finishLeg(trip);
 }
 
 function followLine(

@@ -123,6 +123,24 @@ describe('following', () => {
     });
   });
 
+  test('a target that turned free is not docked at unasked', async () => {
+    const riding = finishLeg(
+      await tripTo('bikeNearby', boardWith({target: {classic: 1}})),
+    );
+    expect(followRider(riding, at(1980), board)).toMatchObject({
+      legIndex: 1,
+      standingAt: 'target',
+    });
+  });
+
+  test('a rough fix near the pickup does not end the walk to it', async () => {
+    const trip = followRider(await tripTo('bikeNearby'), at(70, 0, 65), board);
+    expect(followRider(trip, at(75, 0, 5), board)).toMatchObject({
+      legIndex: 0,
+      standingAt: null,
+    });
+  });
+
   test('a wandering fix takes no progress back, and turning round does', async () => {
     const trip = followRider(await tripTo('walk'), at(1010), board);
     expect(followRider(trip, at(990), board).shareDone).toBe(trip.shareDone);
@@ -140,11 +158,17 @@ describe('following', () => {
   });
 
   test('reaching the target with no dock seen is not yet arriving', async () => {
-    const riding = finishLeg(await tripTo('bikeNearby'));
-    expect(followRider(riding, at(2000), board)).toMatchObject({
-      legIndex: 1,
-      standingAt: 'target',
-    });
+    const trip = await tripTo('bikeNearby');
+    for (const pocketed of [
+      trip,
+      followRider(trip, at(160), board),
+      finishLeg(trip),
+    ]) {
+      expect(followRider(pocketed, at(2000), board)).toMatchObject({
+        legIndex: 1,
+        standingAt: 'target',
+      });
+    }
   });
 });
 
