@@ -15,12 +15,17 @@ export function useIsCovered(): boolean {
       return;
     }
     const timer = setTimeout(() => setIsCovered(true), ROUTE_OPENING_MS);
-    const stopListening = navigation
-      .getParent<NativeStackNavigationProp<StackParams>>()
-      .addListener('transitionStart', () => setIsCovered(false));
+    const stack =
+      navigation.getParent<NativeStackNavigationProp<StackParams>>();
+    const stops = [
+      stack.addListener('transitionStart', () => setIsCovered(false)),
+      stack.addListener('transitionEnd', ({data}) =>
+        setIsCovered(data.closing),
+      ),
+    ];
     return () => {
       clearTimeout(timer);
-      stopListening();
+      stops.forEach(stop => stop());
       setIsCovered(false);
     };
   }, [isOnTrip, navigation]);

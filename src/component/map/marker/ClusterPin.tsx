@@ -5,7 +5,7 @@ import type {WorldPoint} from '../../../core/map';
 import {useText} from '../../LanguageProvider';
 import {usePalette} from '../../ThemeProvider';
 import type {Rig} from '../camera/rig';
-import {asButton} from './asButton';
+import {asButton} from '../../asButton';
 import {Count} from './Count';
 import {Pin} from './Pin';
 

@@ -4,7 +4,7 @@ import {FEATURED_SCALE, stationTarget} from '../../../core/map/view';
 import type {LiveStation} from '../../../core/stations';
 import {useText} from '../../LanguageProvider';
 import type {Rig} from '../camera/rig';
-import {asButton} from './asButton';
+import {asButton} from '../../asButton';
 import {FreeBadge} from './FreeBadge';
 import {PaidMarker} from './PaidMarker';
 import {Pin} from './Pin';

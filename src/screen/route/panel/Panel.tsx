@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../component/AppText';
+import {asButton} from '../../../component/asButton';
 import {Button} from '../../../component/Button';
 import {useText} from '../../../component/LanguageProvider';
 import {layout} from '../../../component/layout';
@@ -19,12 +20,18 @@ interface PanelProps {
 export function Panel({placement, title, facts, children}: PanelProps) {
   const text = useText();
   const {endTrip} = useAppNavigation();
+  const {onPull, canRise = false} = placement;
   const heading = (
     <View style={[layout.wrappingRow, styles.heading]}>
       <Squeezable downTo={140}>
-        <AppText variant="title" role="heading">
-          {title}
-        </AppText>
+        <View
+          {...(onPull && asButton(title, () => onPull(canRise)))}
+          aria-expanded={onPull && !canRise}
+          accessibilityHint={onPull && text.route.stepsHint}>
+          <AppText variant="title" role="heading">
+            {title}
+          </AppText>
+        </View>
         {facts}
       </Squeezable>
       <Button
