@@ -1,10 +1,10 @@
-import {useDeferredValue, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
+import {useIsPastFirstFrame} from '../hooks/useIsPastFirstFrame';
 
 interface AfterFirstFrameProps {
   children: ReactNode;
 }
 
-/** Mounts its children in the background, so that they hold up no tap or gesture. */
 export function AfterFirstFrame({children}: AfterFirstFrameProps) {
-  return useDeferredValue(true, false) && children;
+  return useIsPastFirstFrame() && children;
 }

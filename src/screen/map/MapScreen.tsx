@@ -1,4 +1,10 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {View} from 'react-native';
 import {layout} from '../../component/layout';
 import {useUserPoint, useWhereabouts} from '../../component/LocationProvider';
@@ -49,15 +55,17 @@ export function MapScreen() {
     setManualPoint(at);
   }
 
-  const markers = useMarkers(answer?.lead?.id, selected?.id);
+  // The sheet is drawn first, and the map makes room for it a moment later.
+  const shown = useDeferredValue(selected);
+  const markers = useMarkers(answer?.lead?.id, shown?.id);
   const {height, insets, maxSheetHeight, measure} = useMapLayout(
     selected !== null,
   );
   useEffect(() => {
-    if (selected) {
-      map.current?.reveal(selected);
+    if (shown && shown === selected) {
+      map.current?.reveal(shown);
     }
-  }, [selected, insets]);
+  }, [shown, selected, insets]);
 
   return (
     <View style={layout.fill} onLayout={measure.screen}>

@@ -1,14 +1,12 @@
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 import {useBoard, useFeedHealth} from '../../hooks/feed';
 import {useSetting} from '../../redux';
 
 /** The stations to draw. The filter spares the one whose sheet is open. */
 export function useMarkers(
   leadId: string | undefined,
-  openId: string | undefined,
+  selectedId: string | undefined,
 ) {
-  // The sheet comes first, and its marker grows a moment later.
-  const selectedId = useDeferredValue(openId);
   const board = useBoard();
   const {stale} = useFeedHealth();
   const [filter] = useSetting('filter');

@@ -14,6 +14,7 @@ import type {Streets} from '../../../core/routing';
 import type {LiveStation} from '../../../core/stations';
 import {useFeedHealth} from '../../../hooks/feed';
 import {useDetourText} from '../../../hooks/useDetourText';
+import {useIsPastFirstFrame} from '../../../hooks/useIsPastFirstFrame';
 import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 import {useNow} from '../../../hooks/useNow';
 import {useStreetAnswer} from '../../../hooks/useStreetAnswer';
@@ -37,13 +38,12 @@ export function StationDetails({station}: StationDetailsProps) {
   const [longWalkMin] = useSetting('longWalkMin');
   const isShort = useIsShortScreen();
   const walk = useWalk(station);
-  const reach = useStreetAnswer(
-    useCallback(
-      (streets: Streets, from: LatLon, signal: AbortSignal) =>
-        streets.survey(from, [station], signal),
-      [station],
-    ),
-  )?.[0];
+  const survey = useCallback(
+    (streets: Streets, from: LatLon, signal: AbortSignal) =>
+      streets.survey(from, [station], signal),
+    [station],
+  );
+  const reach = useStreetAnswer(useIsPastFirstFrame() ? survey : null)?.[0];
   const detour = useDetourText(reach, walk);
 
   const hasNoWalk = reach?.cutOff && reach.walkM === null;

@@ -1,4 +1,3 @@
-import {useDeferredValue} from 'react';
 import {View} from 'react-native';
 import {AfterFirstFrame} from '../../../component/AfterFirstFrame';
 import {Facts} from '../../../component/Facts';
@@ -17,6 +16,7 @@ import {
 } from '../../../core/trip';
 import {useBoard} from '../../../hooks/feed';
 import {useDistanceText} from '../../../hooks/useDistanceText';
+import {useIsPastFirstFrame} from '../../../hooks/useIsPastFirstFrame';
 import {useNow} from '../../../hooks/useNow';
 import {useServices} from '../../../hooks/useServices';
 import {formatClock, formatDuration} from '../../../localization';
@@ -88,7 +88,7 @@ function DistanceAndClock({distanceM, durationS}: Stretch) {
   const arrival = useNow(CLOCK_TICK_MS) + durationS * 1000;
   // The first use of Intl is slow, so the route does not wait for it.
   const clock =
-    useDeferredValue(true, false) &&
+    useIsPastFirstFrame() &&
     formatClock(arrival, text.localeTag, locale.uses24HourClock());
   return (
     <Facts
