@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import type {WorldPoint} from '../../../core/map';
 import {useText} from '../../LanguageProvider';
@@ -37,24 +36,22 @@ export const ClusterPin = memo(function ClusterPinView({
       {...asButton(text.map.cluster(stations, free), () => onOpen(pin))}
       testID={hasFree ? 'cluster-free' : 'cluster-paid'}
       level="cluster">
-      <View>
-        <Svg width={WIDTH} height={HEIGHT}>
-          <Path
-            d={HEXAGON}
-            fill={hasFree ? palette.paidFill : palette.card}
-            stroke={hasFree ? palette.freeInk : palette.handle}
-            strokeWidth={2}
-            strokeLinejoin="round"
-          />
-        </Svg>
-        <Count
-          value={stations}
-          color={hasFree ? palette.text : palette.muted}
-          fontSize={stations < 100 ? 12 : 11}
-          width={WIDTH}
-          height={HEIGHT}
+      <Svg width={WIDTH} height={HEIGHT}>
+        <Path
+          d={HEXAGON}
+          fill={hasFree ? palette.paidFill : palette.card}
+          stroke={hasFree ? palette.freeInk : palette.handle}
+          strokeWidth={2}
+          strokeLinejoin="round"
         />
-      </View>
+      </Svg>
+      <Count
+        value={stations}
+        color={hasFree ? palette.text : palette.muted}
+        fontSize={stations < 100 ? 12 : 11}
+        width={WIDTH}
+        height={HEIGHT}
+      />
     </Pin>
   );
 });

@@ -5,14 +5,14 @@ interface CountProps {
   value: number;
   color: string;
   fontSize: number;
-  /** The box that it is centred in, from the top of its shape. */
+  /** The box that it is centred in, which the parent aligns as it does the shape. */
   left?: number;
   width: number;
   height: number;
 }
 
 /** The number on a marker. Its shape cannot grow, so neither does the text. */
-export function Count({value, left = 0, height, ...look}: CountProps) {
+export function Count({value, left, height, ...look}: CountProps) {
   return (
     <Text
       allowFontScaling={false}
@@ -25,7 +25,6 @@ export function Count({value, left = 0, height, ...look}: CountProps) {
 const styles = StyleSheet.create({
   count: {
     position: 'absolute',
-    top: 0,
     fontFamily: fonts.bold,
     textAlign: 'center',
     includeFontPadding: false,

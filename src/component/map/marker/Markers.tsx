@@ -6,7 +6,7 @@ import type {Rig} from '../camera/rig';
 import {useStaged} from '../useStaged';
 import {ClusterPin} from './ClusterPin';
 import {StationPin} from './StationPin';
-import {useVisibleFirst} from './useVisibleFirst';
+import {useDrawnMarkers} from './useDrawnMarkers';
 
 interface MarkersProps {
   rig: Rig;
@@ -27,11 +27,7 @@ export const Markers = memo(function MarkersView({
   onOpenStation,
   onOpenCluster,
 }: MarkersProps) {
-  const scene = useStaged(stage, state => state.overlay);
-  const markers = useMemo(
-    () => (scene ? source.markersAround(scene.camera, scene.viewport) : []),
-    [source, scene],
-  );
+  const markers = useDrawnMarkers(stage, source);
   // Counts are dealt out at rest, or they would flicker all through a pan.
   const rest = useStaged(stage, state => state.lastRest);
   const countedIds = useMemo(
@@ -40,7 +36,7 @@ export const Markers = memo(function MarkersView({
     [source, rest, rider],
   );
 
-  return useVisibleFirst(markers, scene).map(marker =>
+  return markers.map(marker =>
     marker.kind === 'station' ? (
       <StationPin
         key={markerKey(marker)}

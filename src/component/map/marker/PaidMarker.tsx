@@ -1,4 +1,3 @@
-import {View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {FEATURED_SCALE} from '../../../core/map/view';
 import {usePalette} from '../../ThemeProvider';
@@ -10,6 +9,7 @@ interface PaidMarkerProps {
   highlighted?: boolean;
 }
 
+/** It has no view of its own, so it must be its parent's only child. */
 export function PaidMarker({count, highlighted}: PaidMarkerProps) {
   const palette = usePalette();
   const scale = highlighted ? FEATURED_SCALE : 1;
@@ -17,7 +17,7 @@ export function PaidMarker({count, highlighted}: PaidMarkerProps) {
   const size = radius * 2;
   const strokeWidth = highlighted ? 2.5 : 1.5;
   return (
-    <View style={{width: size, height: size}}>
+    <>
       <Svg width={size} height={size}>
         <Circle
           cx={radius}
@@ -37,6 +37,6 @@ export function PaidMarker({count, highlighted}: PaidMarkerProps) {
           height={size}
         />
       )}
-    </View>
+    </>
   );
 }

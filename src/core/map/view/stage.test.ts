@@ -53,6 +53,17 @@ it('opens by reading only the tiles in view, and mounts one a frame', async () =
   ).toBe(true);
 });
 
+it('is opening until its first picture is complete or the camera moves', async () => {
+  for (const motion of ['resting', 'panning']) {
+    const {stage, play} = setUp();
+    await play(sceneAt(15), 3);
+    expect(stage.state().opening).toBe(true);
+    await play(sceneAt(15, motion));
+    await play(sceneAt(16), 3);
+    expect(stage.state().opening).toBe(false);
+  }
+});
+
 it('redraws only after a zoom, with the old tiles under the new', async () => {
   const {stage, play} = setUp();
   await play(sceneAt(15));

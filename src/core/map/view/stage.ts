@@ -16,6 +16,8 @@ export interface StageState {
   /** The scene for markers and lines, which trails the camera as it moves. */
   overlay: Scene | null;
   lastRest: Scene | null;
+  /** The first picture is still being drawn, and the camera has not moved. */
+  opening: boolean;
   /** The camera is at rest, and all that can be drawn is. */
   complete: boolean;
   /** There is a hole where a tile could not be read. */
@@ -35,6 +37,7 @@ const EMPTY: StageState = {
   tiles: [],
   overlay: null,
   lastRest: null,
+  opening: true,
   complete: false,
   damaged: false,
 };
@@ -81,7 +84,7 @@ export function createStage(
   let nextKey = 0;
 
   function publish(next: StageState) {
-    state = next;
+    state = next.complete ? {...next, opening: false} : next;
     listeners.forEach(listener => listener());
   }
 
@@ -160,6 +163,7 @@ export function createStage(
           ...state,
           overlay: rest ?? state.overlay ?? next,
           lastRest: rest ?? state.lastRest,
+          opening: state.opening && rest !== null,
           complete: false,
         });
         schedule();
