@@ -46,6 +46,14 @@ function addPanelOnceWide(services: Services) {
   }
 }
 
+// A browser ties a touch to the marker under it, and would drop the gesture when
+// markers change order. A phone ties it to the map.
+document.addEventListener('pointerdown', ({target, pointerId}) =>
+  (target as Element)
+    .closest('[data-testid^="marker-"], [data-testid^="cluster-"]')
+    ?.parentElement?.setPointerCapture(pointerId),
+);
+
 const root = createRoot(document.getElementById('app')!);
 try {
   const settings = JSON.parse(document.getElementById('settings')!.textContent);

@@ -99,6 +99,22 @@ test('a slow drag moves the map with the finger', async ({page}) => {
   expect(travel).toBeLessThanOrEqual(60);
 });
 
+test('a drag that begins on a marker outlives a change of their order', async ({
+  page,
+}) => {
+  const start = await spotOf(page, 'marker-a');
+  const before = await spotOf(page, 'rider');
+  const finger = await touch(page, start);
+  await finger.slide(1, shifted(start, -30, 0));
+  await page
+    .getByTestId('marker-a')
+    .evaluate(pin => pin.parentNode!.append(pin));
+  await finger.slide(2, shifted(start, -120, 0));
+  await finger.lift();
+  await settle(page);
+  expect(before.x - (await spotOf(page, 'rider')).x).toBeGreaterThan(100);
+});
+
 test('a fling glides on', async ({page}) => {
   expect(await travelOfDrag(page, 0.1)).toBeGreaterThan(120);
 });
