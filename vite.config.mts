@@ -7,6 +7,15 @@ const plain = ['.mjs', '.js', '.ts', '.jsx', '.tsx', '.json'];
 const extensions = [...plain.map(ending => `.web${ending}`), ...plain];
 const moduleTypes = {'.js': 'jsx'} as const;
 
+// A phone has the app as bytecode. A browser must parse it, a file to a thread.
+const groups = [
+  'react-dom',
+  'react-native-web',
+  'react-native-reanimated',
+  'react-native-gesture-handler',
+  '@react-navigation',
+].map(name => ({name, test: new RegExp(`node_modules.${name}[\\\\/]`)}));
+
 /** Lists each worklet's closure, from which reanimated learns what to watch. */
 const worklets: Plugin = {
   name: 'worklets',
@@ -38,9 +47,7 @@ export default defineConfig(({mode}) => ({
   resolve: {alias: {'react-native': 'react-native-web'}, extensions},
   optimizeDeps: {rolldownOptions: {resolve: {extensions}, moduleTypes}},
   build: {
-    rolldownOptions: {moduleTypes},
-    // As on a phone, the app is one bundle.
-    chunkSizeWarningLimit: 4000,
+    rolldownOptions: {moduleTypes, output: {codeSplitting: {groups}}},
     reportCompressedSize: false,
   },
 }));
