@@ -44,6 +44,27 @@ test('offline after a restart, the cached answer shows with its age and dimmed b
   expect(await opacityOf(marker(page, 'elm'))).toBeLessThan(0.8);
 });
 
+test('the map moves on from last night’s answer to this morning’s', async ({
+  page,
+  app,
+  feed,
+}) => {
+  const oak = paid('Oak', offset(townHall, 1500, 270));
+  feed.setStations([free('Elm', offset(townHall, 200)), oak]);
+  await page.clock.install();
+  await app.open();
+  await untilStored(page, 'Elm');
+  await app.goOffline();
+  await page.clock.fastForward('08:00:00');
+  await app.restart();
+  await expect(marker(page, 'elm')).toBeInViewport();
+
+  feed.update('elm', {classic: 1});
+  feed.update('oak', {classic: 0});
+  await app.goOnline();
+  await expect(marker(page, 'oak')).toBeInViewport();
+});
+
 test('a second opening has its answer before any reply', async ({
   page,
   app,

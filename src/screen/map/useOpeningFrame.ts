@@ -2,6 +2,7 @@ import {useEffect, useMemo, useRef, type RefObject} from 'react';
 import {useWhereabouts} from '../../component/LocationProvider';
 import type {MapHandle} from '../../component/map';
 import type {LatLon} from '../../core/geo';
+import {useFeedHealth} from '../../hooks/feed';
 import {useHasElapsed} from '../../hooks/useHasElapsed';
 import {useServices} from '../../hooks/useServices';
 import type {CardAnswer} from './useCardAnswer';
@@ -11,7 +12,8 @@ const PATIENCE_MS = 600;
 
 /**
  * Frames the rider and the card's station each time the rider is found anew,
- * unless the rider has taken the map over by then.
+ * unless the rider has taken the map over by then. An answer from stale counts
+ * is framed too, and again when fresh ones replace it.
  */
 export function useOpeningFrame(
   map: RefObject<MapHandle | null>,
@@ -20,7 +22,8 @@ export function useOpeningFrame(
   const {city} = useServices();
   const {origin, status} = useWhereabouts();
   const isPatient = !useHasElapsed(PATIENCE_MS);
-  const isFrameDue = useRef(true);
+  const {stale} = useFeedHealth();
+  const due = useRef<'now' | 'whenFresh' | 'never'>('now');
 
   const points = useMemo(
     (): LatLon[] =>
@@ -32,22 +35,24 @@ export function useOpeningFrame(
 
   useEffect(() => {
     if (status === 'locating') {
-      isFrameDue.current = true;
+      due.current = 'now';
     }
   }, [status]);
 
   useEffect(() => {
-    if (isAnswered && isFrameDue.current) {
-      isFrameDue.current = false;
+    const isDue =
+      due.current === 'now' || (due.current === 'whenFresh' && !stale);
+    if (isAnswered && isDue) {
+      due.current = stale ? 'whenFresh' : 'never';
       map.current?.frame(points);
     }
-  }, [isAnswered, points, map]);
+  }, [isAnswered, stale, points, map]);
 
   const isWorthWaiting = isLocated ? !isAnswered : status === 'locating';
   return {
     opening: isPatient && isWorthWaiting ? null : points,
     leaveCameraAlone: () => {
-      isFrameDue.current = false;
+      due.current = 'never';
     },
   };
 }
