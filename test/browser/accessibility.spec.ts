@@ -26,9 +26,8 @@ async function expectAccessible(page, screen) {
     .map(({id, nodes}) => `${id}: ${nodes[0].html.slice(0, 200)}`);
   expect.soft(serious, screen).toEqual([]);
 
-  // The panel's title is a button for screen readers alone.
   const small = await page
-    .locator('[role=button]:not([aria-expanded]), [role=switch], input')
+    .locator('[role=button], [role=switch], input')
     .evaluateAll(
       (elements, least) =>
         elements

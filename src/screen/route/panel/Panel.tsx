@@ -7,7 +7,7 @@ import {useText} from '../../../component/LanguageProvider';
 import {layout} from '../../../component/layout';
 import {Sheet, type SheetPlacement} from '../../../component/Sheet';
 import {Squeezable} from '../../../component/Squeezable';
-import {space} from '../../../constant';
+import {size, space} from '../../../constant';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 
 interface PanelProps {
@@ -26,6 +26,7 @@ export function Panel({placement, title, facts, children}: PanelProps) {
       <Squeezable downTo={140}>
         <View
           {...(onPull && asButton(title, () => onPull(canRise)))}
+          style={styles.title}
           aria-expanded={onPull && !canRise}
           accessibilityHint={onPull && text.route.stepsHint}>
           <AppText variant="title" role="heading">
@@ -51,5 +52,10 @@ export function Panel({placement, title, facts, children}: PanelProps) {
 
 const styles = StyleSheet.create({
   heading: {paddingBottom: space.md},
+  title: {
+    minHeight: size.touch,
+    marginVertical: -space.xs,
+    justifyContent: 'center',
+  },
   end: {minWidth: 84},
 });
